@@ -1,0 +1,115 @@
+// Package events carries live updates between server instances through Redis pub/sub.
+//
+// Delivery is best effort. An event holds ids only, and the app is correct without it.
+package events
+
+import (
+	"context"
+	"encoding/json"
+	"log/slog"
+
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	channelName       = "talewick:events"
+	publishBufferSize = 1024
+)
+
+// Type is a value of the LiveEventType schema in openapi.yaml.
+type Type string
+
+// The types of event that a domain can publish.
+const (
+	ChapterEdited    Type = "chapter_edited"
+	ChapterPublished Type = "chapter_published"
+	ClaimChanged     Type = "claim_changed"
+	ScheduleChanged  Type = "schedule_changed"
+	WorkUnavailable  Type = "work_unavailable"
+)
+
+// SessionRevoked makes the recipients' sockets check their sessions. It is not sent to clients.
+const SessionRevoked Type = "session_revoked"
+
+// Event tells the app what to refetch.
+type Event struct {
+	Type      Type      `json:"type"`
+	WorkID    uuid.UUID `json:"workId,omitzero"`
+	ChapterID uuid.UUID `json:"chapterId,omitzero"`
+	ClaimID   uuid.UUID `json:"claimId,omitzero"`
+}
+
+// Message is an event with its audience.
+type Message struct {
+	Event       Event       `json:"event"`
+	UserIDs     []uuid.UUID `json:"userIds,omitempty"`
+	ToLibraries bool        `json:"toLibraries,omitempty"`
+}
+
+// Bus publishes events to every server instance, this one included.
+type Bus struct {
+	redis   *redis.Client
+	logger  *slog.Logger
+	pending chan Message
+}
+
+// NewBus returns a bus that sends nothing until Run is called.
+func NewBus(redis *redis.Client, logger *slog.Logger) *Bus {
+	return &Bus{redis: redis, logger: logger, pending: make(chan Message, publishBufferSize)}
+}
+
+// PublishToUsers sends event to the given users. Call it after the commit; it never blocks.
+func (b *Bus) PublishToUsers(event Event, userIDs ...uuid.UUID) {
+	b.enqueue(Message{Event: event, UserIDs: userIDs})
+}
+
+// PublishToLibraries sends event to the users who saved event.WorkID. Call it after the commit; it never blocks.
+func (b *Bus) PublishToLibraries(event Event) {
+	b.enqueue(Message{Event: event, ToLibraries: true})
+}
+
+// enqueue drops the message when the buffer is full, which happens while Redis is down.
+func (b *Bus) enqueue(message Message) {
+	select {
+	case b.pending <- message:
+	default:
+	}
+}
+
+// Run sends the published events to Redis until ctx is canceled.
+func (b *Bus) Run(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case message := <-b.pending:
+			if err := b.send(ctx, message); err != nil {
+				b.logger.Warn("event not published", "type", message.Event.Type, "error", err)
+			}
+		}
+	}
+}
+
+func (b *Bus) send(ctx context.Context, message Message) error {
+	payload, err := json.Marshal(message)
+	if err != nil {
+		return err
+	}
+	return b.redis.Publish(ctx, channelName, payload).Err()
+}
+
+// Subscribe calls handle for each message until ctx is canceled. It resubscribes after a Redis outage.
+func (b *Bus) Subscribe(ctx context.Context, handle func(context.Context, Message)) {
+	subscription := b.redis.Subscribe(ctx, channelName)
+	context.AfterFunc(ctx, func() { _ = subscription.Close() })
+
+	for received := range subscription.Channel() {
+		var message Message
+		if err := json.Unmarshal([]byte(received.Payload), &message); err != nil {
+			b.logger.Warn("event not decoded", "error", err)
+			continue
+		}
+		handle(ctx, message)
+	}
+}

@@ -83,6 +83,7 @@ paths:
   /auth/session/renew:
     post:
       operationId: renewSession
+      x-before-onboarding: true
       tags: [auth]
       summary: Extend the current session and issue a new token for it
       responses:
@@ -93,6 +94,7 @@ paths:
   /auth/session:
     delete:
       operationId: signOut
+      x-before-onboarding: true
       tags: [auth]
       summary: Revoke the current session
       responses:
@@ -112,6 +114,7 @@ paths:
   /handles/{handle}:
     get:
       operationId: getHandleAvailability
+      x-before-onboarding: true
       tags: [account]
       summary: Check whether the viewer can take a handle
       parameters:
@@ -124,6 +127,7 @@ paths:
   /me:
     post:
       operationId: completeOnboarding
+      x-before-onboarding: true
       tags: [account]
       summary: Create the profile and record acceptance of the terms
       description: >-
@@ -138,6 +142,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     get:
       operationId: getMe
+      x-before-onboarding: true
       tags: [account]
       summary: Get the signed-in user
       responses:
@@ -159,6 +164,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deleteMe
+      x-before-onboarding: true
       tags: [account]
       summary: Delete the account and its data
       responses:
@@ -332,6 +338,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     put:
       operationId: pushChapter
+      x-max-body-bytes: 6291456
       tags: [work]
       summary: Create a chapter or replace its working copy
       description: >-
@@ -508,6 +515,7 @@ paths:
   /works/{id}/chapter-order:
     put:
       operationId: reorderChapters
+      x-max-body-bytes: 1048576
       tags: [work]
       summary: Set the chapter order; unknown ids are ignored and missing ones appended
       parameters:
@@ -521,6 +529,7 @@ paths:
   /works/{id}/publish:
     post:
       operationId: publishWork
+      x-max-body-bytes: 1048576
       tags: [work]
       summary: Publish a work and the given chapters
       parameters:
@@ -548,6 +557,7 @@ paths:
   /works/{id}/schedule:
     put:
       operationId: scheduleChapters
+      x-max-body-bytes: 1048576
       tags: [work]
       summary: Schedule the current text of several chapters
       parameters:
@@ -653,6 +663,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createChapterVersion
+      x-max-body-bytes: 6291456
       tags: [work]
       summary: Store a snapshot; a repeated id is ignored
       parameters:
@@ -679,6 +690,7 @@ paths:
   /covers:
     post:
       operationId: uploadCover
+      x-max-body-bytes: 5308416
       tags: [cover]
       summary: Upload a JPEG or PNG of at most 5 MB and 25 megapixels
       requestBody:
@@ -710,6 +722,7 @@ paths:
   /imports:
     post:
       operationId: previewImport
+      x-max-body-bytes: 21037056
       tags: [manuscript]
       summary: Split a DOCX, Markdown or text file into chapters; stores nothing
       requestBody:
@@ -1658,7 +1671,7 @@ components:
         earlierTakedowns: { type: array, items: { $ref: '#/components/schemas/Claim' } }
     LiveEventType:
       type: string
-      enum: [ready, chapter_edited, chapter_published, claim_changed, work_unavailable]
+      enum: [ready, chapter_edited, chapter_published, claim_changed, work_unavailable, schedule_changed]
     LiveEvent:
       type: object
       required: [type]

@@ -1,0 +1,44 @@
+-- +goose Up
+
+-- An account is a way to sign in. It gets its users row when onboarding completes.
+CREATE TABLE accounts (
+    id         uuid PRIMARY KEY,
+    email      text UNIQUE CHECK (email = lower(email)),
+    created_at timestamptz NOT NULL
+);
+
+CREATE TABLE users (
+    id                uuid PRIMARY KEY,
+    auth_id           uuid NOT NULL UNIQUE REFERENCES accounts ON DELETE CASCADE,
+    birth_date        date NOT NULL,
+    handle            text NOT NULL UNIQUE CHECK (handle ~ '^[a-z0-9_]{3,30}$'),
+    display_name      text NOT NULL CHECK (char_length(display_name) BETWEEN 1 AND 50),
+    bio               text NOT NULL DEFAULT '' CHECK (char_length(bio) <= 500),
+    reading_languages text[] NOT NULL CHECK (cardinality(reading_languages) > 0),
+    hidden_warnings   text[] NOT NULL DEFAULT '{}',
+    hide_mature       boolean NOT NULL DEFAULT false,
+    role              text NOT NULL DEFAULT 'user' CHECK (role IN ('user', 'moderator')),
+    pro_until         timestamptz,
+    terms_accepted_at timestamptz NOT NULL,
+    created_at        timestamptz NOT NULL
+);
+
+CREATE TABLE sessions (
+    id         uuid PRIMARY KEY,
+    account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    created_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_account_id_idx ON sessions (account_id);
+CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
+
+CREATE TABLE author_blocks (
+    user_id   uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    PRIMARY KEY (user_id, author_id),
+    CHECK (user_id <> author_id)
+);
+CREATE INDEX author_blocks_author_id_idx ON author_blocks (author_id);
+
+-- +goose Down
+DROP TABLE author_blocks, sessions, users, accounts;

@@ -1,0 +1,34 @@
+// Package discovery serves the lists of works, search, author profiles and content filters.
+package discovery
+
+import (
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+
+	"talewick/server/internal/jobs"
+	"talewick/server/internal/searchindex"
+)
+
+// RefreshSearchRanksSweep names the sweep that updates the popularity order of search results.
+const RefreshSearchRanksSweep = "refresh_search_ranks"
+
+// Handler implements the discovery operations.
+type Handler struct {
+	db *gorm.DB
+}
+
+// NewHandler returns a Handler that queries db.
+func NewHandler(db *gorm.DB) *Handler {
+	return &Handler{db: db}
+}
+
+// Sweeps returns the domain's periodic jobs.
+func (h *Handler) Sweeps() []jobs.Sweep {
+	return []jobs.Sweep{{
+		Name:     RefreshSearchRanksSweep,
+		Interval: time.Hour,
+		Run:      func(ctx context.Context) error { return searchindex.RefreshRanks(ctx, h.db) },
+	}}
+}

@@ -1,0 +1,9 @@
+import { Text } from './text';
+
+export function FieldLabel({ children }: { children: string }) {
+  return (
+    <Text variant="caption" weight="semibold" color="textSecondary">
+      {children}
+    </Text>
+  );
+}

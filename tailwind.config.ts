@@ -1,0 +1,16 @@
+import nativewindPreset from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+
+import { colors } from './lib/theme/colors';
+import { radii } from './lib/theme/metrics';
+
+const borderRadius = Object.fromEntries(
+  Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]),
+);
+
+export default {
+  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx', './dev/*.tsx'] },
+  presets: [nativewindPreset],
+  darkMode: 'class',
+  theme: { extend: { colors, borderRadius } },
+} satisfies Config;

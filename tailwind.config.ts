@@ -1,4 +1,3 @@
-import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
 import { colors } from './lib/theme/colors';
@@ -10,7 +9,8 @@ const borderRadius = Object.fromEntries(
 
 export default {
   content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx', './dev/*.tsx'] },
-  presets: [nativewindPreset],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset ships without types.
+  presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: { extend: { colors, borderRadius } },
 } satisfies Config;

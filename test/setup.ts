@@ -1,3 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+// Generous, so that a busy machine slows a test down rather than failing it.
+configure({ asyncUtilTimeout: 20_000 });
+
+// React Query's garbage collection timers would keep Jest from exiting for minutes.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,0 +1,4 @@
+/** The root navigator redirects from here to the session's home screen. */
+export default function IndexRoute() {
+  return null;
+}

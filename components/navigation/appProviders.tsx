@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { OverlayHost } from '@/components/ui/overlayHost';
+import { colors } from '@/lib/theme/colors';
+import { useDeviceStateTracking } from '@/providers/connectivity';
+import { QueryProvider } from '@/providers/queryProvider';
+import { ReadingProvider } from '@/providers/readingProvider';
+import { SessionProvider, useSession } from '@/providers/sessionProvider';
+import { SyncProvider } from '@/providers/syncProvider';
+import { View } from 'react-native';
+
+type ProvidersProps = { children: ReactNode };
+
+/** The key discards every cache, sheet and screen of an account when its session ends. */
+function AccountProviders({ children }: ProvidersProps) {
+  const { user } = useSession();
+  return (
+    <View key={user?.id} testID="app" className="flex-1">
+      <QueryProvider>
+        <SyncProvider>
+          <ReadingProvider>
+            <OverlayHost>{children}</OverlayHost>
+          </ReadingProvider>
+        </SyncProvider>
+      </QueryProvider>
+    </View>
+  );
+}
+
+export function AppProviders({ children }: ProvidersProps) {
+  useDeviceStateTracking();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <KeyboardProvider>
+        <SessionProvider>
+          <AccountProviders>{children}</AccountProviders>
+        </SessionProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,28 @@
+import { AppRegistry, Platform } from 'react-native';
+
+import { registerApp } from '../registerApp';
+
+import { apiUrl } from './apiUrl';
+import { AccountChooserHost } from './services/accountChooser';
+import type { DeviceServices } from './services/deviceServices';
+import { fakeAppleSignIn, fakeGoogleSignIn } from './services/fakeIdentityProviders';
+import { FakeLinearGradient } from './services/fakeLinearGradient';
+import { FakeSystemBars } from './services/fakeSystemBars';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Some native modules throw on import in a browser. */
+const deviceServices: DeviceServices =
+  Platform.OS === 'web'
+    ? require('./services/browserServices').browserServices
+    : require('./services/deviceServices').phoneServices;
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+AppRegistry.setWrapperComponentProvider(() => AccountChooserHost);
+
+registerApp({
+  ...deviceServices,
+  apiUrl,
+  googleSignIn: fakeGoogleSignIn,
+  appleSignIn: fakeAppleSignIn,
+  LinearGradient: FakeLinearGradient,
+  SystemBars: FakeSystemBars,
+});

@@ -1,0 +1,8 @@
+import { createPlatformServices } from '@/platform/services';
+
+import { registerApp } from './registerApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+registerApp(createPlatformServices(apiUrl));

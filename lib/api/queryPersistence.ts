@@ -1,0 +1,79 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+import { createAccountStorage } from '@/lib/storage/accountStorage';
+
+import { isTransientError } from './errors';
+
+const STORAGE_KEY = 'queryCache';
+/** Increase it when a persisted query changes shape, to discard the caches of older builds. */
+const CACHE_VERSION = '1';
+/** At three bytes a character or less, this stays under Android's 2 MB for one stored value. */
+export const MAX_PERSISTED_LENGTH = 600_000;
+
+/** Data outlives an outage, but not the server's refusal to show it. */
+export function shouldPersistQuery({ meta, state }: Pick<Query, 'meta' | 'state'>): boolean {
+  if (!meta?.isPersisted || state.data === undefined) return false;
+  return state.error === null || isTransientError(state.error);
+}
+
+/** Serializes the most recently updated queries that fit in `MAX_PERSISTED_LENGTH`. */
+export function serializeQueryCache(client: PersistedClient): string {
+  const newestFirst = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+
+  const queries: typeof newestFirst = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    // An error does not survive JSON, so the query is restored as of its last success.
+    const state = {
+      ...query.state,
+      status: 'success' as const,
+      error: null,
+      fetchFailureReason: null,
+    };
+    const persistedQuery = { ...query, state };
+    const queryLength = JSON.stringify(persistedQuery).length;
+    if (totalLength + queryLength > MAX_PERSISTED_LENGTH) continue;
+    totalLength += queryLength;
+    queries.push(persistedQuery);
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export function createQueryPersistence(accountId: string) {
+  const storage = createAccountStorage(accountId);
+  let isWritable = false;
+
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    serialize: serializeQueryCache,
+    storage: {
+      getItem: (key) => storage.read<string>(key),
+      setItem: async (key, value) => {
+        if (isWritable) await storage.write(key, value);
+      },
+      removeItem: (key) => storage.remove(key),
+    },
+  });
+
+  return {
+    options: {
+      persister,
+      buster: CACHE_VERSION,
+      // However long the device was offline, the last known Library beats an empty screen.
+      maxAge: Infinity,
+      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    },
+
+    /** Returns the function that disables writes, which keeps a throttled one from undoing a wipe. */
+    enableWrites() {
+      isWritable = true;
+      return () => {
+        isWritable = false;
+      };
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type ApiClient, createApiClient } from '@/lib/api/client';
+import type { SignInResult, User } from '@/lib/api/schema.gen';
+import type { Services } from '@/types/services';
+
+import { createSessionStorage, type StoredSession } from './sessionStorage';
+
+export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+export type SessionStatus = 'signed_out' | 'onboarding' | 'signed_in';
+export type SessionEndReason = 'signed_out' | 'expired' | 'under_minimum_age' | 'account_deleted';
+
+export type Session = {
+  status: SessionStatus;
+  user: User | null;
+  /** Sends this session's token only, so a late request never runs as the next account. */
+  api: ApiClient;
+  /** Why the previous session ended, while signed out. */
+  endReason: SessionEndReason | null;
+};
+
+export type SessionActions = ReturnType<typeof createSessionStore>['actions'];
+
+type ActiveSession = { stored: StoredSession; api: ApiClient };
+
+/** Holds the current session, which is null until `restoreSession` has read the device. */
+export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureStore'>) {
+  const storage = createSessionStorage(services.secureStore);
+  const anonymousApi = createApiClient({ baseUrl: services.apiUrl });
+  const store = createStore<Session | null>(() => null);
+  let active: ActiveSession | null = null;
+
+  function publishState(endReason: SessionEndReason | null = null) {
+    const user = active?.stored.user ?? null;
+    const status = !active ? 'signed_out' : user ? 'signed_in' : 'onboarding';
+    store.setState({ status, user, api: active?.api ?? anonymousApi, endReason }, true);
+  }
+
+  function activateSession(stored: StoredSession) {
+    const session: ActiveSession = {
+      stored,
+      api: createApiClient({
+        baseUrl: services.apiUrl,
+        getToken: () => session.stored.token,
+        onUnauthenticated: () => {
+          if (active === session) void endSession('expired');
+        },
+      }),
+    };
+    active = session;
+    publishState();
+  }
+
+  async function updateSession(session: ActiveSession | null, changes: Partial<StoredSession>) {
+    if (!session || session !== active) return;
+    session.stored = { ...session.stored, ...changes };
+    publishState();
+    await storage.write(session.stored);
+  }
+
+  /** Forgets the token on this device. The account's drafts stay for its next sign-in. */
+  async function endSession(reason: SessionEndReason) {
+    active = null;
+    publishState(reason);
+    await storage.clear();
+  }
+
+  async function restoreSession() {
+    // An unreadable keystore must lead to sign-in rather than keep the app from starting.
+    const stored = await storage.read().catch(() => null);
+    if (stored) activateSession(stored);
+    else publishState();
+  }
+
+  async function startSession({ token, user }: SignInResult) {
+    const stored = { token, user, tokenIssuedAt: Date.now() };
+    await storage.write(stored);
+    activateSession(stored);
+  }
+
+  function setUser(user: User) {
+    return updateSession(active, { user });
+  }
+
+  async function refreshUser() {
+    const session = active;
+    if (!session) return;
+    const previousUser = session.stored.user;
+    const user = await session.api.get('/me');
+    // A profile saved while the request was in flight is newer than this response.
+    if (session.stored.user === previousUser) await updateSession(session, { user });
+  }
+
+  async function renewTokenIfDue() {
+    const session = active;
+    if (!session || Date.now() - session.stored.tokenIssuedAt < TOKEN_RENEWAL_INTERVAL_MS) return;
+    const { token } = await session.api.post('/auth/session/renew');
+    await updateSession(session, { token, tokenIssuedAt: Date.now() });
+  }
+
+  return {
+    store,
+    actions: { restoreSession, startSession, endSession, setUser, refreshUser, renewTokenIfDue },
+  };
+}

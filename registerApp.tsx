@@ -1,0 +1,23 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { ServicesProvider } from '@/providers/servicesProvider';
+import type { Services } from '@/types/services';
+
+const routes = require.context('./app');
+
+export function registerApp(services: Services) {
+  // The root navigator hides it once the fonts and the session have loaded.
+  void preventAutoHideAsync();
+
+  registerRootComponent(function App() {
+    return (
+      <ServicesProvider services={services}>
+        <ExpoRoot context={routes} />
+      </ServicesProvider>
+    );
+  });
+}

@@ -1,4 +1,4 @@
-// Package database opens and migrates the PostgreSQL database, and classifies its errors.
+// Package database opens PostgreSQL and Redis, applies the migrations and classifies PostgreSQL's errors.
 package database
 
 import (

@@ -12,10 +12,10 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-const (
-	channelName       = "talewick:events"
-	publishBufferSize = 1024
-)
+// ChannelName is the Redis channel that every instance subscribes to.
+const ChannelName = "talewick:events"
+
+const publishBufferSize = 1024
 
 // Type is a value of the LiveEventType schema in openapi.yaml.
 type Type string
@@ -96,12 +96,12 @@ func (b *Bus) send(ctx context.Context, message Message) error {
 	if err != nil {
 		return err
 	}
-	return b.redis.Publish(ctx, channelName, payload).Err()
+	return b.redis.Publish(ctx, ChannelName, payload).Err()
 }
 
 // Subscribe calls handle for each message until ctx is canceled. It resubscribes after a Redis outage.
 func (b *Bus) Subscribe(ctx context.Context, handle func(context.Context, Message)) {
-	subscription := b.redis.Subscribe(ctx, channelName)
+	subscription := b.redis.Subscribe(ctx, ChannelName)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 
 	for received := range subscription.Channel() {

@@ -40,6 +40,14 @@ type Session struct {
 	ExpiresAt time.Time
 }
 
+// Identity links a Google or Apple subject to an account. Only Apple's has a refresh token.
+type Identity struct {
+	Provider              string `gorm:"primaryKey"`
+	Subject               string `gorm:"primaryKey"`
+	AccountID             uuid.UUID
+	EncryptedRefreshToken []byte
+}
+
 // AuthorBlock hides an author from one user's Discover and Search.
 type AuthorBlock struct {
 	UserID   uuid.UUID `gorm:"primaryKey"`

@@ -10,6 +10,7 @@ export const readingRecords = sqliteTable('reading_records', {
 export const storedWorks = sqliteTable('stored_works', {
   id: text('id').primaryKey(),
   title: text('title').notNull(),
+  coverKey: text('cover_key'),
   isWholeWork: integer('is_whole_work', { mode: 'boolean' }).notNull().default(false),
   detail: text('detail', { mode: 'json' }).notNull(),
 });
@@ -35,6 +36,7 @@ export const createReadingTables = `
   CREATE TABLE stored_works (
     id TEXT PRIMARY KEY NOT NULL,
     title TEXT NOT NULL,
+    cover_key TEXT,
     is_whole_work INTEGER NOT NULL DEFAULT 0,
     detail TEXT NOT NULL
   );

@@ -1,0 +1,188 @@
+import { and, asc, count, eq, inArray, lte, notInArray, sql } from 'drizzle-orm';
+
+import type { Chapter, WorkDetail } from '@/lib/api/schema.gen';
+import type { Database } from '@/lib/storage/database';
+import { storedChapters, storedWorks } from '@/lib/storage/readingSchema';
+
+export type ChapterText = Pick<Chapter, 'id' | 'workId' | 'title' | 'body' | 'contentHash'>;
+export type DownloadedWork = {
+  workId: string;
+  title: string;
+  coverKey: string | null;
+  isWholeWork: boolean;
+  chapterCount: number;
+  byteCount: number;
+};
+export type ChapterStorage = ReturnType<typeof createChapterStorage>;
+
+export const CACHE_BYTE_LIMIT = 30 * 1024 * 1024;
+
+const isCacheEntry = eq(storedChapters.isDownloaded, false);
+const totalByteCount = sql<number>`coalesce(sum(${storedChapters.byteCount}), 0)`;
+
+function buildUpsert(
+  database: Database,
+  { id, workId, title, body, contentHash }: ChapterText,
+  isDownloaded: boolean,
+) {
+  const byteCount = new TextEncoder().encode(body).length;
+  const text = { title, body, contentHash, byteCount, usedAt: Date.now() };
+  return database
+    .insert(storedChapters)
+    .values({ id, workId, isDownloaded, ...text })
+    .onConflictDoUpdate({
+      target: storedChapters.id,
+      set: isDownloaded ? { ...text, isDownloaded } : text,
+    });
+}
+
+function buildEviction(database: Database, byteLimit: number) {
+  const { id, byteCount, usedAt } = storedChapters;
+  const runningByteCount = sql`sum(${byteCount}) over (order by ${usedAt} desc, rowid desc)`.as(
+    'running_byte_count',
+  );
+  const usage = database
+    .select({ id, runningByteCount })
+    .from(storedChapters)
+    .where(isCacheEntry)
+    .as('usage');
+  const retainedIds = database
+    .select({ id: usage.id })
+    .from(usage)
+    .where(lte(usage.runningByteCount, byteLimit));
+  return database.delete(storedChapters).where(and(isCacheEntry, notInArray(id, retainedIds)));
+}
+
+/** Published text on the device: downloads, and a least-recently-used cache of `cacheByteLimit` bytes. */
+export function createChapterStorage(database: Database, cacheByteLimit = CACHE_BYTE_LIMIT) {
+  return {
+    async readChapter(chapterId: string): Promise<ChapterText | null> {
+      const { id, workId, title, body, contentHash } = storedChapters;
+      const [chapter] = await database
+        .select({ id, workId, title, body, contentHash })
+        .from(storedChapters)
+        .where(eq(id, chapterId));
+      return chapter ?? null;
+    },
+
+    async markChapterUsed(chapterId: string) {
+      await database
+        .update(storedChapters)
+        .set({ usedAt: Date.now() })
+        .where(eq(storedChapters.id, chapterId));
+    },
+
+    /** A downloaded chapter stays downloaded. */
+    async cacheChapter(chapter: ChapterText) {
+      await database.batch([
+        buildUpsert(database, chapter, false),
+        buildEviction(database, cacheByteLimit),
+      ]);
+    },
+
+    async storeDownloads(chapters: ChapterText[]) {
+      const [first, ...others] = chapters.map((chapter) => buildUpsert(database, chapter, true));
+      if (first) await database.batch([first, ...others]);
+    },
+
+    async markDownloaded(chapterIds: string[]) {
+      await database
+        .update(storedChapters)
+        .set({ isDownloaded: true })
+        .where(inArray(storedChapters.id, chapterIds));
+    },
+
+    listChapters(workId: string) {
+      const { id, contentHash, isDownloaded } = storedChapters;
+      return database
+        .select({ id, contentHash, isDownloaded })
+        .from(storedChapters)
+        .where(eq(storedChapters.workId, workId));
+    },
+
+    async deleteChapters(chapterIds: string[]) {
+      await database.delete(storedChapters).where(inArray(storedChapters.id, chapterIds));
+    },
+
+    async readWork(workId: string): Promise<WorkDetail | null> {
+      const [row] = await database
+        .select({ detail: storedWorks.detail })
+        .from(storedWorks)
+        .where(eq(storedWorks.id, workId));
+      return row ? (row.detail as WorkDetail) : null;
+    },
+
+    async storeWork(work: WorkDetail) {
+      const details = { title: work.title, coverKey: work.coverKey, detail: work };
+      await database
+        .insert(storedWorks)
+        .values({ id: work.id, ...details })
+        .onConflictDoUpdate({ target: storedWorks.id, set: details });
+    },
+
+    async isWholeWork(workId: string): Promise<boolean> {
+      const [row] = await database
+        .select({ isWholeWork: storedWorks.isWholeWork })
+        .from(storedWorks)
+        .where(eq(storedWorks.id, workId));
+      return row?.isWholeWork ?? false;
+    },
+
+    async setWholeWork(workId: string, isWholeWork: boolean) {
+      await database.update(storedWorks).set({ isWholeWork }).where(eq(storedWorks.id, workId));
+    },
+
+    async deleteWork(workId: string) {
+      await database.batch([
+        database.delete(storedChapters).where(eq(storedChapters.workId, workId)),
+        database.delete(storedWorks).where(eq(storedWorks.id, workId)),
+      ]);
+    },
+
+    async deleteWorksWithoutText() {
+      const workIdsWithText = database
+        .selectDistinct({ workId: storedChapters.workId })
+        .from(storedChapters);
+      await database
+        .delete(storedWorks)
+        .where(
+          and(eq(storedWorks.isWholeWork, false), notInArray(storedWorks.id, workIdsWithText)),
+        );
+    },
+
+    /** Includes a whole-work download that has no chapter yet, so that it can resume. */
+    listDownloads(): Promise<DownloadedWork[]> {
+      const { id, title, coverKey, isWholeWork } = storedWorks;
+      const chapterCount = count(storedChapters.workId);
+      return database
+        .select({
+          workId: id,
+          title,
+          coverKey,
+          isWholeWork,
+          chapterCount,
+          byteCount: totalByteCount,
+        })
+        .from(storedWorks)
+        .leftJoin(
+          storedChapters,
+          and(eq(storedChapters.workId, id), eq(storedChapters.isDownloaded, true)),
+        )
+        .groupBy(id)
+        .having(sql`${chapterCount} > 0 or ${isWholeWork}`)
+        .orderBy(asc(title));
+    },
+
+    async getCacheByteCount(): Promise<number> {
+      const [row] = await database
+        .select({ totalByteCount })
+        .from(storedChapters)
+        .where(isCacheEntry);
+      return row?.totalByteCount ?? 0;
+    },
+
+    async clearCache() {
+      await database.delete(storedChapters).where(isCacheEntry);
+    },
+  };
+}

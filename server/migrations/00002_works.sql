@@ -52,6 +52,9 @@ CREATE TABLE chapters (
     body                 text COMPRESSION lz4 NOT NULL,
     word_count           integer NOT NULL,
     revision             integer NOT NULL CHECK (revision > 0),
+    -- These two columns let a push decide on a snapshot without reading the previous body.
+    body_samples         text[] NOT NULL DEFAULT '{}',
+    snapshot_at          timestamptz,
     published            boolean NOT NULL DEFAULT false,
     published_at         timestamptz,
     published_revision   integer,
@@ -63,9 +66,36 @@ CREATE TABLE chapters (
     deleted_at           timestamptz,
     UNIQUE (work_id, index) DEFERRABLE,
     CHECK (NOT published OR published_revision IS NOT NULL)
-);
+) WITH (fillfactor = 80);
 CREATE INDEX chapters_published_at_idx ON chapters (work_id, published_at) WHERE published AND deleted_at IS NULL;
 CREATE INDEX chapters_deleted_at_idx ON chapters (deleted_at) WHERE deleted_at IS NOT NULL;
+
+-- The result of each accepted push, for answering a repeat.
+CREATE TABLE chapter_mutations (
+    chapter_id  uuid NOT NULL REFERENCES chapters ON DELETE CASCADE,
+    mutation_id uuid NOT NULL,
+    revision    integer NOT NULL,
+    created_at  timestamptz NOT NULL,
+    PRIMARY KEY (chapter_id, mutation_id)
+);
+CREATE INDEX chapter_mutations_created_at_idx ON chapter_mutations USING brin (created_at);
+
+-- revision is NULL for a text that the device sent as a snapshot.
+CREATE TABLE chapter_versions (
+    id          uuid PRIMARY KEY,
+    chapter_id  uuid NOT NULL REFERENCES chapters ON DELETE CASCADE,
+    revision    integer,
+    title       text NOT NULL CHECK (char_length(title) <= 200),
+    body        text COMPRESSION lz4 NOT NULL,
+    word_count  integer NOT NULL,
+    reason      text NOT NULL CHECK (reason IN ('autosave', 'large_deletion', 'publish', 'conflict', 'restore')),
+    -- Thinning sets is_retained on the snapshots that it keeps, so that it examines each one once.
+    is_retained boolean NOT NULL DEFAULT false,
+    created_at  timestamptz NOT NULL
+);
+CREATE INDEX chapter_versions_chapter_id_idx ON chapter_versions (chapter_id, created_at, id);
+CREATE INDEX chapter_versions_thinning_idx ON chapter_versions (created_at)
+    WHERE NOT is_retained AND reason NOT IN ('publish', 'conflict');
 
 CREATE TABLE chapter_schedules (
     chapter_id   uuid PRIMARY KEY REFERENCES chapters ON DELETE CASCADE,
@@ -92,4 +122,4 @@ CREATE TABLE publication_records (
 CREATE INDEX publication_records_work_id_idx ON publication_records (work_id, at, id);
 
 -- +goose Down
-DROP TABLE publication_records, chapter_schedules, chapters, works, covers;
+DROP TABLE publication_records, chapter_schedules, chapter_versions, chapter_mutations, chapters, works, covers;

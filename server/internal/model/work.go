@@ -8,6 +8,14 @@ import (
 	"talewick/server/api"
 )
 
+// The limits of a work. Lengths count code points.
+const (
+	MaxWorkTitleLength    = 120
+	MaxChapterCount       = 5000
+	MaxChapterTitleLength = 200
+	MaxChapterBodyLength  = 500_000
+)
+
 // Work is a story's metadata. The rating and save counters are read-only, because triggers maintain them.
 type Work struct {
 	ID                       uuid.UUID
@@ -43,6 +51,8 @@ type Chapter struct {
 	Body               string
 	WordCount          int
 	Revision           int
+	BodySamples        TextArray[string]
+	SnapshotAt         *time.Time
 	Published          bool
 	PublishedAt        *time.Time
 	PublishedRevision  *int
@@ -52,6 +62,26 @@ type Chapter struct {
 	PublishedHash      string
 	UpdatedAt          time.Time
 	DeletedAt          *time.Time
+}
+
+// ChapterMutation is the result of an accepted push.
+type ChapterMutation struct {
+	ChapterID  uuid.UUID `gorm:"primaryKey"`
+	MutationID uuid.UUID `gorm:"primaryKey"`
+	Revision   int
+	CreatedAt  time.Time
+}
+
+// ChapterVersion is a snapshot in a chapter's version history.
+type ChapterVersion struct {
+	ID        uuid.UUID
+	ChapterID uuid.UUID
+	Revision  *int
+	Title     string
+	Body      string
+	WordCount int
+	Reason    api.VersionReason
+	CreatedAt time.Time
 }
 
 // ChapterSchedule is the text of a chapter that is due to be published at ScheduledAt.

@@ -67,7 +67,8 @@ CREATE TABLE chapters (
     UNIQUE (work_id, index) DEFERRABLE,
     CHECK (NOT published OR published_revision IS NOT NULL)
 ) WITH (fillfactor = 80);
-CREATE INDEX chapters_published_at_idx ON chapters (work_id, published_at) WHERE published AND deleted_at IS NULL;
+CREATE INDEX chapters_published_at_idx ON chapters (work_id, published_at) INCLUDE (index)
+    WHERE published AND deleted_at IS NULL;
 CREATE INDEX chapters_deleted_at_idx ON chapters (deleted_at) WHERE deleted_at IS NOT NULL;
 
 -- The result of each accepted push, for answering a repeat.

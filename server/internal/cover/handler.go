@@ -1,0 +1,162 @@
+// Package cover accepts, serves and cleans up cover images.
+package cover
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"talewick/server/api"
+	"talewick/server/internal/access"
+	"talewick/server/internal/apperror"
+	"talewick/server/internal/clock"
+	"talewick/server/internal/coverstore"
+	"talewick/server/internal/jobs"
+	"talewick/server/internal/model"
+	"talewick/server/internal/upload"
+)
+
+// SweepDeleteUnused names the job that deletes replaced and unattached covers.
+const SweepDeleteUnused = "delete_unused_covers"
+
+const (
+	// attachTimeout leaves a device that went offline after the upload time to send its queued PATCH.
+	attachTimeout   = 7 * 24 * time.Hour
+	deleteBatchSize = 50
+)
+
+// Handler implements the operations tagged cover.
+type Handler struct {
+	db      *gorm.DB
+	clock   clock.Clock
+	store   coverstore.Store
+	limiter upload.Limiter
+}
+
+// NewHandler returns a Handler.
+func NewHandler(db *gorm.DB, clock clock.Clock, store coverstore.Store) *Handler {
+	return &Handler{db: db, clock: clock, store: store, limiter: upload.NewLimiter(2)}
+}
+
+// Sweeps returns the periodic jobs of this package.
+func (h *Handler) Sweeps() []jobs.Sweep {
+	return []jobs.Sweep{{Name: SweepDeleteUnused, Interval: time.Hour, Run: h.deleteUnusedCovers}}
+}
+
+// UploadCover implements POST /covers.
+func (h *Handler) UploadCover(ctx context.Context, request api.UploadCoverRequestObject) (api.UploadCoverResponseObject, error) {
+	images, err := h.renderUpload(ctx, request)
+	if err != nil {
+		return nil, err
+	}
+	// The row comes first, so that the cleanup job finds the objects of an upload that fails halfway.
+	cover := model.Cover{Key: uuid.NewString(), UploaderID: new(access.GetViewer(ctx).UserID)}
+	if err := h.db.WithContext(ctx).Create(&cover).Error; err != nil {
+		return nil, err
+	}
+	for size, content := range images {
+		if err := h.store.Put(ctx, coverstore.BuildObjectKey(cover.Key, size), content); err != nil {
+			return nil, apperror.Unavailable(err)
+		}
+	}
+	return api.UploadCover200JSONResponse{CoverKey: cover.Key}, nil
+}
+
+// GetCover implements GET /covers/{key}. A key's image never changes, but clients revalidate so that access is checked each time.
+func (h *Handler) GetCover(ctx context.Context, request api.GetCoverRequestObject) (api.GetCoverResponseObject, error) {
+	if err := h.requireVisible(ctx, request.Key); err != nil {
+		return nil, err
+	}
+	size := api.CoverSizeDetail
+	if request.Params.Size != nil {
+		size = *request.Params.Size
+	}
+	objectKey := coverstore.BuildObjectKey(request.Key, size)
+	etag := strconv.Quote(objectKey)
+	if request.Params.IfNoneMatch != nil && strings.Contains(*request.Params.IfNoneMatch, etag) {
+		return api.GetCover304Response{}, nil
+	}
+	content, err := h.store.Get(ctx, objectKey)
+	if errors.Is(err, coverstore.ErrNotFound) {
+		return nil, apperror.NotFound("cover")
+	}
+	if err != nil {
+		return nil, apperror.Unavailable(err)
+	}
+	return api.GetCover200ImageJpegResponse{
+		Body:          bytes.NewReader(content),
+		ContentLength: int64(len(content)),
+		Headers:       api.GetCover200ResponseHeaders{ETag: etag, CacheControl: "private, no-cache"},
+	}, nil
+}
+
+func (h *Handler) renderUpload(ctx context.Context, request api.UploadCoverRequestObject) (map[api.CoverSize][]byte, error) {
+	form, err := upload.Read(request.Body, maxMegabytes)
+	if err != nil {
+		return nil, err
+	}
+	if err := h.limiter.Acquire(ctx); err != nil {
+		return nil, err
+	}
+	defer h.limiter.Release()
+	return renderSizes(form.Content)
+}
+
+// requireVisible admits the uploader, the readers of the cover's work, and a moderator who reviews it.
+func (h *Handler) requireVisible(ctx context.Context, key string) error {
+	db, viewer := h.db.WithContext(ctx), access.GetViewer(ctx)
+	var availability api.Availability
+	err := db.Table("covers").Joins("LEFT JOIN works ON works.cover_key = covers.key").Where("covers.key = ?", key).
+		Select("CASE WHEN covers.uploader_id = ? THEN 'available' ELSE "+access.BuildAvailabilityColumn(viewer)+" END", viewer.UserID).
+		Scan(&availability).Error
+	if err != nil {
+		return err
+	}
+	if availability != api.AvailabilityAvailable && viewer.IsModerator {
+		return db.Scopes(access.UnderReview(viewer)).Select("works.id").Take(&model.Work{}, "works.cover_key = ?", key).Error
+	}
+	return access.RequireAvailable(availability)
+}
+
+func (h *Handler) deleteUnusedCovers(ctx context.Context) error {
+	db := h.db.WithContext(ctx)
+	for {
+		var keys []string
+		// The rows are deleted first, so the foreign key refuses a cover that was attached meanwhile
+		// before its objects are lost. They return if the store fails, and the next run retries.
+		err := db.Transaction(func(tx *gorm.DB) error {
+			err := tx.Model(&model.Cover{}).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
+				Where("uploader_id IS NULL OR created_at <= ?", h.clock.Now().Add(-attachTimeout)).
+				Where("NOT EXISTS (SELECT FROM works WHERE works.cover_key = covers.key)").
+				Limit(deleteBatchSize).Pluck("key", &keys).Error
+			if err != nil {
+				return err
+			}
+			if err := tx.Delete(&model.Cover{}, "key IN ?", keys).Error; err != nil {
+				return err
+			}
+			return h.deleteObjects(ctx, keys)
+		})
+		if err != nil || len(keys) < deleteBatchSize {
+			return err
+		}
+	}
+}
+
+func (h *Handler) deleteObjects(ctx context.Context, coverKeys []string) error {
+	for _, coverKey := range coverKeys {
+		for size := range widths {
+			if err := h.store.Delete(ctx, coverstore.BuildObjectKey(coverKey, size)); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
+}

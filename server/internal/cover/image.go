@@ -1,0 +1,66 @@
+package cover
+
+import (
+	"bytes"
+	"errors"
+	"image"
+	"image/color"
+	"image/jpeg"
+
+	"github.com/disintegration/imaging"
+
+	"talewick/server/api"
+	"talewick/server/internal/apperror"
+	"talewick/server/internal/upload"
+)
+
+const (
+	maxMegabytes  = 5
+	maxPixelCount = 25_000_000
+	jpegQuality   = 85
+)
+
+// widths holds the pixel width of each stored size. Every size is 2:3.
+var widths = map[api.CoverSize]int{api.CoverSizeList: 400, api.CoverSizeDetail: 800}
+
+// renderSizes returns an upright JPEG for each size. Encoding the pixels anew drops all metadata.
+func renderSizes(content []byte) (map[api.CoverSize][]byte, error) {
+	source, err := decodeImage(content)
+	if err != nil {
+		return nil, err
+	}
+	// Cropping first keeps a very narrow image from being scaled to a huge one.
+	width, height := source.Bounds().Dx(), source.Bounds().Dy()
+	cropped := imaging.CropCenter(source, max(1, min(width, height*2/3)), max(1, min(height, width*3/2)))
+
+	images := map[api.CoverSize][]byte{}
+	for size, width := range widths {
+		height := width * 3 / 2
+		// JPEG has no alpha channel, and transparent pixels would turn black.
+		opaque := imaging.OverlayCenter(imaging.New(width, height, color.White), imaging.Resize(cropped, width, height, imaging.CatmullRom), 1)
+		var encoded bytes.Buffer
+		if err := jpeg.Encode(&encoded, opaque, &jpeg.Options{Quality: jpegQuality}); err != nil {
+			return nil, err
+		}
+		images[size] = encoded.Bytes()
+	}
+	return images, nil
+}
+
+func decodeImage(content []byte) (image.Image, error) {
+	damagedError := upload.NewFileError(apperror.CodeValidationFailed, "damaged", "the image is damaged")
+	config, format, err := image.DecodeConfig(bytes.NewReader(content))
+	switch {
+	case errors.Is(err, image.ErrFormat), format != "jpeg" && format != "png":
+		return nil, upload.NewFileError(apperror.CodeUnsupportedMediaType, "unsupported_format", "the file is not a JPEG or PNG image")
+	case err != nil, config.Width == 0, config.Height == 0:
+		return nil, damagedError
+	case config.Width*config.Height > maxPixelCount:
+		return nil, upload.NewFileError(apperror.CodePayloadTooLarge, "too_many_pixels", "the image exceeds 25 megapixels")
+	}
+	source, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
+	if err != nil {
+		return nil, damagedError
+	}
+	return source, nil
+}

@@ -1,10 +1,11 @@
+import type { ChapterText } from '@/lib/sync/types';
+import { toPlainText } from '@/lib/text/emphasis';
 import { MAX_CHAPTER_BODY_LENGTH } from '@/lib/text/limits';
-import { countCodePoints } from '@/lib/text/unicode';
+import { splitParagraphs } from '@/lib/text/paragraphs';
+import { countCodePoints, truncateCodePoints } from '@/lib/text/unicode';
 import { countWords } from '@/lib/text/wordCount';
 
 import { joinWrappedLines } from './joinLines';
-
-export type ChapterText = { title: string; body: string };
 
 /** A part of the file as the server split it. Edits only set fields, so each can be reversed. */
 export type ImportSection = ChapterText & {
@@ -14,10 +15,13 @@ export type ImportSection = ChapterText & {
   placement: 'chapter' | 'merged' | 'excluded';
 };
 
+export type SectionChanges = Partial<Pick<ImportSection, 'title' | 'placement'>>;
+
 /** A row of the preview: the section that starts a chapter and those merged into it. */
 export type ImportChapter = { section: ImportSection; mergedSections: ImportSection[] };
 
 const PARAGRAPH_SEPARATOR = '\n\n';
+const EXCERPT_LENGTH = 300;
 
 export function createSections(chapters: ChapterText[]): ImportSection[] {
   return chapters.map(({ title, body }, index) => ({
@@ -33,7 +37,7 @@ export function createSections(chapters: ChapterText[]): ImportSection[] {
 export function updateSections(
   sections: ImportSection[],
   indexes: number[],
-  changes: Partial<Pick<ImportSection, 'title' | 'placement'>>,
+  changes: SectionChanges,
 ): ImportSection[] {
   return sections.map((section) =>
     indexes.includes(section.index) ? { ...section, ...changes } : section,
@@ -86,4 +90,12 @@ export function buildChapterText(
   const parts = [section.body, ...mergedSections.flatMap(({ title, body }) => [title, body])];
   const body = parts.filter((part) => part !== '').join(PARAGRAPH_SEPARATOR);
   return { title: section.title, body: shouldJoinLines ? joinWrappedLines(body) : body };
+}
+
+/** Returns the opening of `body` as plain text, one paragraph a line. */
+export function buildExcerpt(body: string, shouldJoinLines: boolean): string {
+  const opening = truncateCodePoints(body, EXCERPT_LENGTH);
+  return splitParagraphs(shouldJoinLines ? joinWrappedLines(opening) : opening)
+    .map(({ source }) => toPlainText(source))
+    .join('\n');
 }

@@ -1,0 +1,56 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+
+import { Badge } from '@/components/ui/badge';
+import { Checkbox } from '@/components/ui/checkbox';
+import { ListRow } from '@/components/ui/listRow';
+import { canSchedule } from '@/hooks/schedule/useReleasePlan';
+import { formatCount } from '@/lib/format/numbers';
+import { formatReleaseTime } from '@/lib/schedule/releaseLabels';
+import type { LocalChapter } from '@/lib/sync/types';
+
+type ScheduleRowProps = {
+  chapter: LocalChapter;
+  title: string;
+  plannedTime: Date | undefined;
+  onToggle: () => void;
+  onChangeSchedule: () => void;
+};
+
+export function ScheduleRow({
+  chapter,
+  title,
+  plannedTime,
+  onToggle,
+  onChangeSchedule,
+}: ScheduleRowProps) {
+  if (chapter.scheduledAt !== null) {
+    return (
+      <ListRow
+        icon={CalendarClock}
+        title={title}
+        subtitle={formatReleaseTime(new Date(chapter.scheduledAt))}
+        trailing={
+          chapter.isScheduleOutdated ? (
+            <Badge tone="warning" label="Edited since" />
+          ) : (
+            <Badge tone="info" label="Scheduled" />
+          )
+        }
+        hasChevron
+        className="gap-3"
+        onPress={onChangeSchedule}
+      />
+    );
+  }
+  const length = chapter.wordCount > 0 ? formatCount(chapter.wordCount, 'word') : 'No text yet';
+  return (
+    <Checkbox
+      label={title}
+      description={plannedTime ? `${formatReleaseTime(plannedTime)} · ${length}` : length}
+      isChecked={plannedTime !== undefined}
+      disabled={!canSchedule(chapter)}
+      onChange={onToggle}
+      className="px-5"
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { ChapterHeading } from '@/components/prose/chapterHeading';
+import { ProseList } from '@/components/prose/proseList';
+import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
+import { formatChapterTitle } from '@/lib/format/reading';
+import type { ChapterText } from '@/lib/sync/types';
+import { SCREEN_PADDING } from '@/lib/theme/metrics';
+
+type ChapterPreviewProps = { text: ChapterText; chapterNumber: number; language: string | null };
+
+/** Shows a chapter's text as the Reader would. */
+export function ChapterPreview({ text, chapterNumber, language }: ChapterPreviewProps) {
+  const insets = useScreenInsets();
+  return (
+    <ProseList
+      body={text.body}
+      language={language ?? ''}
+      header={<ChapterHeading title={formatChapterTitle(text.title, chapterNumber)} />}
+      bottomInset={insets.bottom + SCREEN_PADDING}
+    />
+  );
+}

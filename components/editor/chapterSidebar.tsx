@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/iconButton';
+import { Text } from '@/components/ui/text';
+import { ChapterPane } from '@/components/write/chapterPane';
+import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
+import { getWorkTitle } from '@/lib/labels/work';
+import { goBack } from '@/lib/navigation';
+import type { LocalWork } from '@/lib/sync/types';
+
+const SIDEBAR_WIDTH = 320;
+
+type ChapterSidebarProps = { work: LocalWork | undefined; selectedChapterId: string };
+
+export function ChapterSidebar({ work, selectedChapterId }: ChapterSidebarProps) {
+  const insets = useScreenInsets();
+  return (
+    <View
+      className="bg-card"
+      style={{
+        width: SIDEBAR_WIDTH + insets.left,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+      }}
+    >
+      <View className="min-h-[52px] flex-row items-center gap-1 pl-1.5 pr-4">
+        <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
+        {work && (
+          <Text variant="heading" numberOfLines={1} className="flex-1">
+            {getWorkTitle(work.title)}
+          </Text>
+        )}
+      </View>
+      {work && (
+        <ChapterPane
+          workId={work.id}
+          selectedChapterId={selectedChapterId}
+          onSelectChapter={(chapterId) => router.setParams({ chapterId })}
+        />
+      )}
+    </View>
+  );
+}

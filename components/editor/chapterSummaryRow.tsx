@@ -1,0 +1,37 @@
+import { ProseColumn } from '@/components/prose/proseColumn';
+import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { useDraftState } from '@/hooks/authoring/useDraftSession';
+import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
+import type { DraftSession } from '@/lib/sync/draftSessions';
+
+type ChapterSummaryRowProps = {
+  session: DraftSession;
+  chapterNumber: number;
+  isPublished: boolean;
+  onTogglePublished: (isPublished: boolean) => void;
+};
+
+export function ChapterSummaryRow({
+  session,
+  chapterNumber,
+  isPublished,
+  onTogglePublished,
+}: ChapterSummaryRowProps) {
+  const palette = useReaderPalette();
+  const wordCount = useDraftState(session, (state) => state.wordCount);
+  const captionStyle = { color: palette.secondaryText };
+
+  return (
+    <ProseColumn className="flex-row items-center gap-2.5">
+      <Text variant="caption" className="flex-1" style={captionStyle}>
+        {`Chapter ${formatNumber(chapterNumber)} · ${formatCount(wordCount, 'word')}`}
+      </Text>
+      <Text variant="caption" aria-hidden className="shrink" style={captionStyle}>
+        Publish chapter
+      </Text>
+      <Switch label="Publish chapter" value={isPublished} onValueChange={onTogglePublished} />
+    </ProseColumn>
+  );
+}

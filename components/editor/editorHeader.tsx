@@ -1,0 +1,22 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/iconButton';
+import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
+import { useIsTablet } from '@/hooks/ui/useIsTablet';
+import { goBack } from '@/lib/navigation';
+
+/** On a tablet the chapter list beside the editor has the back button. */
+export function EditorHeader({ children }: { children?: ReactNode }) {
+  const palette = useReaderPalette();
+  const isTablet = useIsTablet();
+  return (
+    <View className="min-h-[52px] flex-row items-center px-1.5">
+      {!isTablet && (
+        <IconButton icon={ArrowLeft} label="Back" tint={palette.text} onPress={goBack} />
+      )}
+      <View className="flex-1 flex-row items-center justify-end">{children}</View>
+    </View>
+  );
+}

@@ -12,14 +12,17 @@ import (
 	"talewick/server/internal/auth"
 	"talewick/server/internal/clock"
 	"talewick/server/internal/config"
+	"talewick/server/internal/cover"
 	"talewick/server/internal/coverstore"
 	"talewick/server/internal/discovery"
 	"talewick/server/internal/health"
 	"talewick/server/internal/identity"
 	"talewick/server/internal/live"
 	"talewick/server/internal/mail"
+	"talewick/server/internal/manuscript"
 	"talewick/server/internal/reading"
 	"talewick/server/internal/subscription"
+	"talewick/server/internal/work"
 )
 
 // Dependencies is what an entry hands in: the real services in production, stand-ins in development and tests.
@@ -41,11 +44,14 @@ type (
 	accountHandler      = account.Handler
 	analyticsHandler    = analytics.Handler
 	authHandler         = auth.Handler
+	coverHandler        = cover.Handler
 	discoveryHandler    = discovery.Handler
 	healthHandler       = health.Handler
 	liveHandler         = live.Handler
+	manuscriptHandler   = manuscript.Handler
 	readingHandler      = reading.Handler
 	subscriptionHandler = subscription.Handler
+	workHandler         = work.Handler
 )
 
 // domains implements api.StrictServerInterface with the methods of all the handlers.
@@ -53,11 +59,14 @@ type domains struct {
 	*accountHandler
 	*analyticsHandler
 	*authHandler
+	*coverHandler
 	*discoveryHandler
 	*healthHandler
 	*liveHandler
+	*manuscriptHandler
 	*readingHandler
 	*subscriptionHandler
+	*workHandler
 	unimplemented
 }
 
@@ -73,14 +82,19 @@ func (s *Server) newDomains() api.StrictServerInterface {
 			DB: deps.DB, Clock: deps.Clock, Sessions: s.Sessions, Events: s.Events,
 			Mail: deps.Mail, Google: deps.Google, Apple: deps.Apple, Secret: deps.Config.SessionSecret,
 		}),
+		coverHandler:        cover.NewHandler(deps.DB, deps.Clock, deps.Covers),
 		discoveryHandler:    discovery.NewHandler(deps.DB),
 		healthHandler:       health.NewHandler(deps.DB),
 		liveHandler:         s.live,
+		manuscriptHandler:   manuscript.NewHandler(deps.DB, deps.Covers),
 		readingHandler:      reading.NewHandler(deps.DB, deps.Clock),
 		subscriptionHandler: subscription.NewHandler(deps.DB, deps.Receipts),
+		workHandler:         work.NewHandler(deps.DB, deps.Clock, s.Events),
 	}
 	s.Jobs.Register(result.accountHandler.Sweeps()...)
 	s.Jobs.Register(result.authHandler.Sweeps()...)
 	s.Jobs.Register(result.discoveryHandler.Sweeps()...)
+	s.Jobs.Register(result.workHandler.Sweeps()...)
+	s.Jobs.Register(result.coverHandler.Sweeps()...)
 	return result
 }

@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"talewick/server/dev/fakeservices"
+	"talewick/server/dev/seed"
 	"talewick/server/internal/clock"
 	"talewick/server/internal/database"
 	"talewick/server/internal/httpserver"
@@ -85,6 +86,12 @@ func serve(ctx context.Context, settings settings, services *fakeservices.Servic
 		return err
 	}
 	defer database.Close(deps.DB)
+	if !settings.SkipSeed {
+		if err := seed.InsertIfEmpty(ctx, deps.DB, deps.Clock.Now()); err != nil {
+			return err
+		}
+		printLogins()
+	}
 
 	server, err := httpserver.New(deps)
 	if err != nil {
@@ -92,4 +99,11 @@ func serve(ctx context.Context, settings settings, services *fakeservices.Servic
 	}
 	server.Handler = addDevRoutes(server.Handler, services)
 	return server.Run(ctx)
+}
+
+func printLogins() {
+	fmt.Println("Test logins (sign-in codes are printed here):")
+	for _, login := range seed.ListLogins() {
+		fmt.Printf("  %-26s%s\n", login.Email, login.Description)
+	}
 }

@@ -1,0 +1,1 @@
+export { OwnWorksScreen as default } from '@/components/write/ownWorksScreen';

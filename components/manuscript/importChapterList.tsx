@@ -3,9 +3,9 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Split from 'lucide-react-native/icons/split';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ActionSheet } from '@/components/ui/actionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/actionSheet';
 import { ScreenList } from '@/components/ui/screenList';
 import {
   canMerge,
@@ -55,7 +55,7 @@ export function ImportChapterList({
         },
       ];
     }
-    const actions: ComponentProps<typeof ActionSheet>['actions'] = [
+    const actions: SheetAction[] = [
       { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
     ];
     if (previous && isIncluded(previous)) {

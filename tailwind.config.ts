@@ -8,7 +8,10 @@ const borderRadius = Object.fromEntries(
 );
 
 export default {
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx', './dev/*.tsx'] },
+  content: {
+    relative: true,
+    files: ['./app/**/*.tsx', './components/**/*.tsx', './dev/services/*.tsx'],
+  },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset ships without types.
   presets: [require('nativewind/preset')],
   darkMode: 'class',

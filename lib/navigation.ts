@@ -12,3 +12,16 @@ export function goBack(): void {
 export function openWork(workId: string): void {
   router.push(`/work/${workId}`);
 }
+
+export function openChapter(workId: string, chapterId: string): void {
+  router.push(`/work/${workId}/chapter/${chapterId}`);
+}
+
+/** Opens the Reader at the saved position, without needing the work's chapter list. */
+export function continueReading(workId: string): void {
+  router.push(`/work/${workId}/continue`);
+}
+
+export function openAuthor(handle: string): void {
+  router.push(`/author/${handle}`);
+}

@@ -16,7 +16,7 @@ type ActionSheetProps = {
   isOpen: boolean;
   onClose: () => void;
   title?: string;
-  actions: readonly SheetAction[];
+  actions: SheetAction[];
 };
 
 /** A menu. It calls `onClose` first, so an action may open another sheet. */

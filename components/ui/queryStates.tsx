@@ -10,7 +10,7 @@ import { goBack } from '@/lib/navigation';
 
 import { StateView } from './stateView';
 
-const REFUSALS = {
+export const REFUSALS = {
   age_restricted: {
     icon: Lock,
     title: 'Not available for your age.',

@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+
+import { COVER_PALETTES } from '@/lib/cover/palettes';
+
+import type { App } from './support/app';
+import { backend, type TestUser } from './support/backend';
+import { expect, test } from './support/fixtures';
+
+async function captureCover(app: App, workId: string, viewer: TestUser) {
+  await app.open(`/work/${workId}`, viewer);
+  const cover = app.page.getByTestId('cover');
+  await expect(cover).toContainText('Crossing');
+  return { html: await cover.innerHTML(), image: await cover.screenshot() };
+}
+
+test('a work without a cover has the same default cover on every device', async ({
+  app,
+  openDevice,
+}) => {
+  const author = await backend.createUser();
+  const work = await backend.createWork(author);
+  const paletteIndex = createHash('sha256').update(work.id).digest().readUInt8(0) % 12;
+
+  const first = await captureCover(app, work.id, author);
+  const second = await captureCover(await openDevice(), work.id, await backend.createUser());
+
+  expect(first.html).toContain(COVER_PALETTES[paletteIndex]?.motif);
+  expect(first.image.equals(second.image)).toBe(true);
+});
+
+test('a link to a work opens it after signing in', async ({ app, page }) => {
+  const reader = await backend.createUser();
+  const work = await backend.createWork(await backend.createUser());
+
+  await app.open(`/work/${work.id}`);
+  await page.getByRole('button', { name: 'Continue with email' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(reader.email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const codeField = page.getByRole('textbox', { name: /code/i });
+  await expect(codeField).toBeVisible();
+  await codeField.fill(await backend.getEmailCode(reader.email));
+
+  await expect(page.getByRole('heading', { name: work.title })).toBeVisible();
+});
+
+test('Back from a linked work leads into the app', async ({ app, page }) => {
+  const work = await backend.createWork(await backend.createUser());
+  await app.open(`/work/${work.id}`, await backend.createUser());
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Discover' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});

@@ -1,7 +1,7 @@
-// The part of expo-sqlite that the app calls, on SQLite's asm.js build, so tests run real SQL.
+// The part of expo-sqlite that the app calls, on SQLite's WebAssembly build, so tests run real SQL.
 import type { Database, InitSqlJsStatic, SqlValue } from 'sql.js';
 
-const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-asm-memory-growth.js');
+const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-wasm-inline.js');
 const databasesByName = new Map<string, Database>();
 
 export async function openDatabaseAsync(name: string) {

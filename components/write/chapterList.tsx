@@ -1,8 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useMemo, useState, type ReactNode, type Ref } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/sectionHeader';
@@ -10,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { ChapterMenu } from '@/components/write/chapterMenu';
 import { ChapterRow } from '@/components/write/chapterRow';
 import { useChapterActions } from '@/hooks/authoring/useChapterActions';
+import { SetIsScrolledContext } from '@/hooks/ui/useHeaderScroll';
 import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
 import type { LocalChapter, LocalWork } from '@/lib/sync/types';
 import { SCREEN_PADDING } from '@/lib/theme/metrics';
@@ -36,6 +39,10 @@ export function ChapterList({
   const [menu, setMenu] = useState({ isOpen: false, chapterId: null as string | null });
   // Only vertical movement drags, which leaves the sideways swipe to back navigation.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
+  const setIsScrolled = useContext(SetIsScrolledContext);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scheduleOnRN(setIsScrolled, contentOffset.y > 0),
+  );
 
   return (
     <>
@@ -44,6 +51,7 @@ export function ChapterList({
         data={actions.chapters}
         keyExtractor={(chapter) => chapter.id}
         onReorder={({ from, to }) => actions.moveChapter(from, to)}
+        onScroll={handleScroll}
         panGesture={panGesture}
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileUp from 'lucide-react-native/icons/file-up';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -20,6 +20,7 @@ import { useCreateWork } from '@/hooks/authoring/useCreateWork';
 import { useLocalWorks } from '@/hooks/authoring/useLocalWorks';
 import { COVER_HEIGHT_RATIO } from '@/lib/cover/coverCrop';
 import { useCurrentUser } from '@/providers/sessionProvider';
+import { useSync } from '@/providers/syncProvider';
 
 const SKELETON_ROW_COUNT = 3;
 const skeletonCoverStyle = {
@@ -32,6 +33,7 @@ export function OwnWorksScreen() {
   const { displayName } = useCurrentUser();
   const createWork = useCreateWork();
   const isEmpty = status === 'ready' && works.length === 0;
+  useFocusEffect(useSync().requestPull);
 
   return (
     <Screen header={<Header title="Write" variant="large" actions={<HeaderActions />} />}>

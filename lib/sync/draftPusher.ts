@@ -14,7 +14,6 @@ type Options = {
   isAwaitingCreation(workId: string): boolean;
   /** Called under the chapter's mutex, so that no save sees the old baseRevision afterwards. */
   onAcknowledged(push: PendingPush, revision: number): void;
-  onSavedToTrash(): void;
 };
 
 export type DraftPusher = ReturnType<typeof createDraftPusher>;
@@ -48,7 +47,8 @@ export function createDraftPusher(context: SyncContext, options: Options) {
     const { isListed } = await acknowledgePush(context, push, revision, () =>
       options.onAcknowledged(push, revision),
     );
-    if (!isListed) options.onSavedToTrash();
+    if (isListed) context.pushedChapterIds.add(push.chapterId);
+    else context.onSavedToTrash();
   }
 
   async function handleRefusal(push: PendingPush, error: Error) {

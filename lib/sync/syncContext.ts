@@ -16,5 +16,8 @@ export type SyncContext = {
   workMutex: KeyedMutex;
   /** Held while a draft is read and rewritten; never across a request. Taken after workMutex. */
   chapterMutex: KeyedMutex;
+  /** Chapters pushed since their work was last fetched, which may have been in the trash. */
+  pushedChapterIds: Set<string>;
   canSend(): boolean;
+  onSavedToTrash(): void;
 };

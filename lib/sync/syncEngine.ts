@@ -67,7 +67,9 @@ export function createSyncEngine(options: SyncEngineOptions) {
     syncedTexts,
     workMutex: createKeyedMutex(),
     chapterMutex: createKeyedMutex(),
+    pushedChapterIds: new Set(),
     canSend,
+    onSavedToTrash: options.onSavedToTrash,
   };
 
   const puller = createWorkPuller(context);
@@ -75,7 +77,6 @@ export function createSyncEngine(options: SyncEngineOptions) {
     isAwaitingCreation,
     onAcknowledged: ({ chapterId, baseRevision }, revision): void =>
       sessions.getBuffer(chapterId)?.advanceBaseRevision(baseRevision, revision),
-    onSavedToTrash: options.onSavedToTrash,
   });
   const sendWrite = createWriteSender(context, pusher, puller);
   const queue = createWriteQueue({
@@ -171,6 +172,17 @@ export function createSyncEngine(options: SyncEngineOptions) {
     await deleteDatabase();
   }
 
+  /** For sign-out. Keeps everything unless the server is known to have all of it. */
+  async function wipeIfSynced() {
+    try {
+      await load();
+      await sessions.saveAll();
+    } catch {
+      return;
+    }
+    if (drafts.getSummaries().length + queue.getPendingWrites().length === 0) await wipe();
+  }
+
   return {
     store,
     storage,
@@ -185,6 +197,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     pause,
     resume,
     wipe,
+    wipeIfSynced,
     requestPull,
     pullNow: () => pullScheduler.runNow(PULL_TASK_KEY),
     refreshWork: (workId: string) => load().then(() => puller.refreshWork(workId)),

@@ -9,13 +9,9 @@ const MAX_SINGLE_FETCH_COUNT = 10;
 export type WorkPuller = ReturnType<typeof createWorkPuller>;
 
 /** Copies the author's works and their text from the server. It never touches a draft. */
-export function createWorkPuller({
-  api,
-  drafts,
-  syncedTexts,
-  syncedWorks,
-  workMutex,
-}: SyncContext) {
+export function createWorkPuller(context: SyncContext) {
+  const { api, drafts, syncedTexts, syncedWorks, workMutex } = context;
+
   /** Also drops the text of chapters that are gone. The caller holds the work's mutex. */
   async function storeWork(workId: string, work: OwnWorkDetail | null) {
     const keptIds = new Set(work?.chapters.map(({ id }) => id));
@@ -39,7 +35,21 @@ export function createWorkPuller({
     return workMutex.runExclusive(workId, async () => storeWork(workId, await sendRequest()));
   }
 
-  const refreshWork = (workId: string) => storeWorkFrom(workId, () => fetchWork(workId));
+  /** A push succeeds in a trashed chapter too, so only the next fetch shows where it went. */
+  function reportPushesToTrash(workId: string, work: OwnWorkDetail | null) {
+    const keptIds = new Set(work?.chapters.map(({ id }) => id));
+    for (const { id } of syncedWorks.getWork(workId)?.chapters ?? []) {
+      if (context.pushedChapterIds.delete(id) && !keptIds.has(id)) context.onSavedToTrash();
+    }
+  }
+
+  function refreshWork(workId: string) {
+    return storeWorkFrom(workId, async () => {
+      const work = await fetchWork(workId);
+      reportPushesToTrash(workId, work);
+      return work;
+    });
+  }
 
   async function pullChapterText(chapterId: string) {
     await syncedTexts.writeTexts([toSyncedText(await api.getChapter(chapterId))]);
@@ -86,7 +96,6 @@ export function createWorkPuller({
   }
 
   return {
-    storeWork,
     storeWorkFrom,
     fetchWork,
     refreshWork,

@@ -22,6 +22,7 @@ CREATE TABLE users (
     terms_accepted_at timestamptz NOT NULL,
     created_at        timestamptz NOT NULL
 );
+CREATE INDEX users_moderators_idx ON users (id) WHERE role = 'moderator';
 
 CREATE TABLE sessions (
     id         uuid PRIMARY KEY,

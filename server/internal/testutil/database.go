@@ -20,7 +20,7 @@ import (
 	"talewick/server/migrations"
 )
 
-const defaultServerURL = "postgres://postgres:postgres@127.0.0.1:5432/postgres" //nolint:gosec // The documented local default.
+const defaultServerURL = "postgres://postgres:postgres@127.0.0.1:5432/postgres"
 
 // Packages run in parallel, and together they must stay under PostgreSQL's default of 100 connections.
 const maxConnections = 4
@@ -41,10 +41,15 @@ func NewDatabase(t testing.TB) *gorm.DB {
 	return openDatabase(t, CreateDatabaseURL(t), NewFakeClock())
 }
 
-// CreateDatabaseURL clones a migrated database on the server that DATABASE_URL names, and returns its URL.
+// GetServerURL returns the address of the PostgreSQL server on which the tests create their databases.
+func GetServerURL() string {
+	return cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL)
+}
+
+// CreateDatabaseURL clones a migrated database and returns its URL.
 func CreateDatabaseURL(t testing.TB) string {
 	t.Helper()
-	serverURL := cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL)
+	serverURL := GetServerURL()
 	server, err := database.ParseURL(serverURL)
 	require.NoError(t, err)
 	parsedURL, err := url.Parse(serverURL)

@@ -10,6 +10,7 @@ import (
 	"talewick/server/internal/account"
 	"talewick/server/internal/analytics"
 	"talewick/server/internal/auth"
+	"talewick/server/internal/claim"
 	"talewick/server/internal/clock"
 	"talewick/server/internal/config"
 	"talewick/server/internal/cover"
@@ -44,6 +45,7 @@ type (
 	accountHandler      = account.Handler
 	analyticsHandler    = analytics.Handler
 	authHandler         = auth.Handler
+	claimHandler        = claim.Handler
 	coverHandler        = cover.Handler
 	discoveryHandler    = discovery.Handler
 	healthHandler       = health.Handler
@@ -59,6 +61,7 @@ type domains struct {
 	*accountHandler
 	*analyticsHandler
 	*authHandler
+	*claimHandler
 	*coverHandler
 	*discoveryHandler
 	*healthHandler
@@ -67,10 +70,7 @@ type domains struct {
 	*readingHandler
 	*subscriptionHandler
 	*workHandler
-	unimplemented
 }
-
-type unimplemented struct{ api.StrictServerInterface }
 
 // newDomains builds every domain and registers its sweeps.
 func (s *Server) newDomains() api.StrictServerInterface {
@@ -82,6 +82,7 @@ func (s *Server) newDomains() api.StrictServerInterface {
 			DB: deps.DB, Clock: deps.Clock, Sessions: s.Sessions, Events: s.Events,
 			Mail: deps.Mail, Google: deps.Google, Apple: deps.Apple, Secret: deps.Config.SessionSecret,
 		}),
+		claimHandler:        claim.NewHandler(deps.DB, deps.Clock, s.Events, s.Jobs, deps.Mail),
 		coverHandler:        cover.NewHandler(deps.DB, deps.Clock, deps.Covers),
 		discoveryHandler:    discovery.NewHandler(deps.DB),
 		healthHandler:       health.NewHandler(deps.DB),
@@ -93,6 +94,7 @@ func (s *Server) newDomains() api.StrictServerInterface {
 	}
 	s.Jobs.Register(result.accountHandler.Sweeps()...)
 	s.Jobs.Register(result.authHandler.Sweeps()...)
+	s.Jobs.Register(result.claimHandler.Sweeps()...)
 	s.Jobs.Register(result.discoveryHandler.Sweeps()...)
 	s.Jobs.Register(result.workHandler.Sweeps()...)
 	s.Jobs.Register(result.coverHandler.Sweeps()...)

@@ -50,7 +50,7 @@ async function renderApp(routes: MockContextConfig, path: string, options: Rende
   }
 
   const getPathname = jest.fn<string, []>();
-  function PathnameRecorder({ children }: { children: ReactNode }) {
+  function PathnameRecorder({ children }: { children?: ReactNode }) {
     getPathname.mockReturnValue(usePathname());
     return children;
   }

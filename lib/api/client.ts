@@ -21,7 +21,7 @@ export type ApiResponse<
   Options = object,
 > = Extract<
   FetchResponse<NonNullable<paths[Path][Method]>, Options, `${string}/${string}`>,
-  { error?: never }
+  { data: unknown }
 >['data'];
 
 type RequestOptions = { timeoutMs?: number; signal?: AbortSignal | null };

@@ -1,7 +1,9 @@
 import { formatCount } from '@/lib/format/numbers';
 
-import { ApiError, UserFacingError } from './errors';
+import { ApiError, isUnreachableError, UserFacingError } from './errors';
 import type { ErrorCode } from './schema.gen';
+
+type MessageOverrides = Partial<Record<ErrorCode, string>>;
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 const NETWORK_MESSAGE = 'Can’t reach Talewick. Check your connection.';
@@ -41,7 +43,7 @@ function formatRetryDelay(seconds: number): string {
 /** Turns any error into user text. `overrides` rewords the codes that a screen can explain better. */
 export function getErrorMessage(
   error: unknown,
-  overrides: Partial<Record<ErrorCode, string>> = {},
+  overrides: MessageOverrides = {},
 ): string {
   if (error instanceof UserFacingError) return error.message;
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
@@ -56,4 +58,9 @@ export function getErrorMessage(
   }
   // A newer server may send a code that this build does not know.
   return MESSAGES[error.code] ?? DEFAULT_MESSAGE;
+}
+
+/** The text of a mutation's error, or null for an unreachable server, which has its own toast. */
+export function getRefusalMessage(error: unknown, overrides?: MessageOverrides): string | null {
+  return error && !isUnreachableError(error) ? getErrorMessage(error, overrides) : null;
 }

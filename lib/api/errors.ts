@@ -46,3 +46,8 @@ export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
   return error.kind !== 'response' || error.status === 429 || error.status >= 500;
 }
+
+/** Returns the server's stable cause of a validation error, such as which limit a file passed. */
+export function getFieldErrorCode(error: unknown): string | undefined {
+  return error instanceof ApiError ? error.problem?.fieldErrors?.[0]?.code : undefined;
+}

@@ -66,6 +66,12 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
     await storage.clear();
   }
 
+  /** Does not wait for the server: without a connection, the forgotten token just expires. */
+  function signOut() {
+    active?.api.delete('/auth/session').catch(() => undefined);
+    return endSession('signed_out');
+  }
+
   async function restoreSession() {
     // An unreadable keystore must lead to sign-in rather than keep the app from starting.
     const stored = await storage.read().catch(() => null);
@@ -101,6 +107,6 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
 
   return {
     store,
-    actions: { restoreSession, startSession, endSession, setUser, refreshUser, renewTokenIfDue },
+    actions: { restoreSession, startSession, endSession, signOut, setUser, refreshUser, renewTokenIfDue },
   };
 }

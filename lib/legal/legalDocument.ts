@@ -1,0 +1,5 @@
+export type LegalDocument = {
+  title: string;
+  introduction: string;
+  sections: { heading: string; paragraphs: string[] }[];
+};

@@ -19,16 +19,18 @@ const (
 	englishNumber = `one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|` +
 		`(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred`
 	number = `(?:\p{Nd}+(?:\.\p{Nd}+)?|(?-i:[IVXLC]+|[ivx]+)|(?:` + englishNumber + `)(?:[- ](?:and )?(?:` + englishNumber + `))*)`
+	// spelledNumber accepts any one word, and the compounds of "treinta y uno" and "الحادي عشر".
+	spelledNumber = `(?:the )?[\p{L}\p{M}-]+(?: (?:y|e|et) \p{L}+| عشر| و\p{L}+)?`
 	// separatedTitle is a chapter's name after a colon or a dash. plainTitle has no separator, so it must not look like a sentence.
 	separatedTitle = `\s*[:：–—|].*|\s*-\s.*`
-	plainTitle     = `\.|\.?\s+[^\p{Ll}\s](?:.*[^.,;])?`
+	plainTitle     = `\.(?:\s+[^\p{Ll}\s].*)?|\s+[^\p{Ll}\s](?:.*[^.,;])?`
 	cjkNumber      = `[\p{Nd}〇零一二两兩三四五六七八九十百千]+`
 )
 
 var (
 	numberedChapterPattern = regexp.MustCompile(`(?i)^(?:` +
-		`(?:` + chapterWords + `)\s*` + number + `(?:` + separatedTitle + `|(?-i:` + plainTitle + `))?` +
-		`|(?:` + chapterWords + `)\s+[\p{L}\p{M}-]+(?:` + separatedTitle + `)?` +
+		`(?:` + chapterWords + `)(?:\p{Nd}+|\s+` + number + `)(?:` + separatedTitle + `|(?-i:` + plainTitle + `))?` +
+		`|(?:` + chapterWords + `)\s+` + spelledNumber + `(?:` + separatedTitle + `)?` +
 		`|\p{Nd}+\.\s*(?:` + chapterWords + `|fejezet)(?:` + separatedTitle + `)?` +
 		`|第\s*` + cjkNumber + `\s*[章回話话](?:[\s:：].*|[^，。、]{0,20})` +
 		`|제\s*\p{Nd}+\s*[장화](?:[\s.:].*)?` +

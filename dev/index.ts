@@ -1,5 +1,6 @@
 import { AppRegistry, Platform } from 'react-native';
 
+import packageJson from '../package.json';
 import { registerApp } from '../registerApp';
 
 import { apiUrl } from './apiUrl';
@@ -21,6 +22,7 @@ AppRegistry.setWrapperComponentProvider(() => AccountChooserHost);
 registerApp({
   ...deviceServices,
   apiUrl,
+  appVersion: packageJson.version,
   googleSignIn: fakeGoogleSignIn,
   appleSignIn: fakeAppleSignIn,
   LinearGradient: FakeLinearGradient,

@@ -1,3 +1,5 @@
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
+
 import type { Services } from '@/types/services';
 
 import { appleSignIn } from './appleSignIn';
@@ -13,6 +15,7 @@ import { SystemBars } from './systemBars';
 export function createPlatformServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
     secureStore,
     files,
     googleSignIn: createGoogleSignIn({

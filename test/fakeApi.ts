@@ -132,11 +132,16 @@ export function createFakeApi() {
     isReachable = value;
   }
 
+  /** Routes the global `fetch` here, for code that creates its own client. */
+  function install() {
+    globalThis.fetch = (input, init) => fetch(new Request(input, init));
+  }
+
   // The sync engine asks for this in every signed-in test.
   on('get', '/me/works', { items: [], nextPage: null });
 
   const client = createApiClient({ baseUrl: FAKE_API_URL, fetch });
-  return { on, getRequests, setReachable, fetch, client };
+  return { on, getRequests, setReachable, install, fetch, client };
 }
 
 export type FakeApi = ReturnType<typeof createFakeApi>;

@@ -36,7 +36,7 @@ async function renderApp(routes: MockContextConfig, path: string, options: Rende
   const { api = createFakeApi(), user = buildUser(), isOnline = true } = options;
   const services = { ...createPlatformServices(FAKE_API_URL), ...options.services };
 
-  globalThis.fetch = (input, init) => api.fetch(new Request(input, init));
+  api.install();
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
     listener(buildNetworkState(isOnline));
     return () => undefined;

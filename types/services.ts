@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 /** What an entry point hands to the app: the server's address and the native modules that vary. */
 export interface Services {
   apiUrl: string;
+  appVersion: string;
   secureStore: SecureStore;
   files: Files;
   googleSignIn: GoogleSignIn;

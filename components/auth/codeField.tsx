@@ -30,7 +30,11 @@ export function CodeField({ value, onChange, error }: CodeFieldProps) {
                 error && 'border-danger',
               )}
             >
-              <Text weight="semibold" maxFontSizeMultiplier={1.5} style={{ fontSize: 24, lineHeight: 32 }}>
+              <Text
+                weight="semibold"
+                maxFontSizeMultiplier={1.5}
+                style={{ fontSize: 24, lineHeight: 32 }}
+              >
                 {value[index]}
               </Text>
             </View>

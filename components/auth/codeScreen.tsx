@@ -57,7 +57,9 @@ export function CodeScreen({ email }: { email: string }) {
           })}
         />
         <Button
-          label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+          label={
+            remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'
+          }
           variant="link"
           size="small"
           className="-mx-2 -mt-3 self-start"

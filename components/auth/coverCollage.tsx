@@ -23,7 +23,9 @@ const COVERS: { category: Category; paletteIndex: number; motifIndex: number }[]
 ];
 
 const GAP = 12;
-const SHADE_COLORS = [0.55, 0.05, 0.25, 1].map((opacity) => withOpacity(colors.background, opacity));
+const SHADE_COLORS = [0.55, 0.05, 0.25, 1].map((opacity) =>
+  withOpacity(colors.background, opacity),
+);
 const SHADE_LOCATIONS = [0, 0.2, 0.6, 0.97];
 
 /** A tilted wall of covers, one for each genre, that fades into the page. Fills its parent. */
@@ -38,7 +40,8 @@ export function CoverCollage() {
   function renderColumn(columnIndex: number) {
     const covers = Array.from(
       { length: rowCount },
-      (_, rowIndex) => COVERS[(rowIndex * 4 + columnIndex + Math.floor(columnIndex / 4) * 2) % COVERS.length],
+      (_, rowIndex) =>
+        COVERS[(rowIndex * 4 + columnIndex + Math.floor(columnIndex / 4) * 2) % COVERS.length],
     );
     return (
       <View key={columnIndex} style={{ gap: GAP * 2, marginTop: columnIndex % 2 ? 0 : -18 }}>
@@ -61,11 +64,20 @@ export function CoverCollage() {
     <View aria-hidden className="absolute inset-0 items-center overflow-hidden">
       <View
         className="flex-row"
-        style={{ gap: GAP, marginTop: isTablet ? -110 : -8, transform: [{ rotate: '-9deg' }], transformOrigin: 'center top' }}
+        style={{
+          gap: GAP,
+          marginTop: isTablet ? -110 : -8,
+          transform: [{ rotate: '-9deg' }],
+          transformOrigin: 'center top',
+        }}
       >
         {Array.from({ length: columnCount }, (_, columnIndex) => renderColumn(columnIndex))}
       </View>
-      <LinearGradient colors={SHADE_COLORS} locations={SHADE_LOCATIONS} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={SHADE_COLORS}
+        locations={SHADE_LOCATIONS}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -16,9 +16,11 @@ const COMMON_LANGUAGES: Language[] = ['en', 'es', 'fr', 'de', 'pt', 'it'];
 
 /** The reading languages of the surrounding `FormProvider`: common ones as chips, all in a sheet. */
 export function LanguagesField() {
-  const { field, fieldState } = useController<{ readingLanguages: Language[] }, 'readingLanguages'>({
-    name: 'readingLanguages',
-  });
+  const { field, fieldState } = useController<{ readingLanguages: Language[] }, 'readingLanguages'>(
+    {
+      name: 'readingLanguages',
+    },
+  );
   const [initialLanguages] = useState(field.value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const chipLanguages = [...new Set([...initialLanguages, ...COMMON_LANGUAGES, ...field.value])];

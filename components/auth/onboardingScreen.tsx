@@ -50,7 +50,12 @@ export function OnboardingScreen() {
   const [profileToConfirm, setProfileToConfirm] = useState<OnboardingRequest | null>(null);
   const form = useForm({
     resolver: zodResolver(onboardingSchema),
-    defaultValues: { birthDate: '', displayName: '', handle: '', readingLanguages: [getDeviceLanguage()] },
+    defaultValues: {
+      birthDate: '',
+      displayName: '',
+      handle: '',
+      readingLanguages: [getDeviceLanguage()],
+    },
   });
   const onboarding = useCompleteOnboarding((error) => {
     setProfileToConfirm(null);

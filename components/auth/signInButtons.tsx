@@ -30,10 +30,20 @@ export function SignInButtons() {
         onPress={() => router.navigate('/email')}
       />
       {appleSignIn.isAvailable && (
-        <Button label="Continue with Apple" variant="light" leading={<AppleLogo />} {...getProviderProps('apple')} />
+        <Button
+          label="Continue with Apple"
+          variant="light"
+          leading={<AppleLogo />}
+          {...getProviderProps('apple')}
+        />
       )}
       {googleSignIn.isAvailable && (
-        <Button label="Continue with Google" variant="secondary" leading={<GoogleLogo />} {...getProviderProps('google')} />
+        <Button
+          label="Continue with Google"
+          variant="secondary"
+          leading={<GoogleLogo />}
+          {...getProviderProps('google')}
+        />
       )}
     </View>
   );

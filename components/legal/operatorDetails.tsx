@@ -43,7 +43,13 @@ function OperatorContent() {
     return (
       <>
         <Text color="textSecondary">{getErrorMessage(error)}</Text>
-        <Button label="Retry" variant="link" size="small" className={LINK_CLASS_NAME} onPress={refetch} />
+        <Button
+          label="Retry"
+          variant="link"
+          size="small"
+          className={LINK_CLASS_NAME}
+          onPress={refetch}
+        />
       </>
     );
   }
@@ -59,7 +65,13 @@ function OperatorContent() {
 export function OperatorDetails() {
   return (
     <Card className="gap-1">
-      <Text variant="caption" weight="semibold" color="textSecondary" role="heading" className="mb-1">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="textSecondary"
+        role="heading"
+        className="mb-1"
+      >
         Operator and contact
       </Text>
       <OperatorContent />

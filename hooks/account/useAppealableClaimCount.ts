@@ -9,7 +9,10 @@ export function useAppealableClaimCount(): number {
   const { data } = useQuery({
     queryKey: [...queryKeys.claims(), 'appealableCount'],
     async queryFn({ signal }) {
-      const { items } = await api.get('/me/claims', { params: { query: { role: 'author' } }, signal });
+      const { items } = await api.get('/me/claims', {
+        params: { query: { role: 'author' } },
+        signal,
+      });
       return items.filter((claim) => claim.appealDeadline !== null).length;
     },
   });

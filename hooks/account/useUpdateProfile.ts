@@ -21,7 +21,9 @@ export function useUpdateProfile(onError: (error: unknown) => void) {
   return useMutation({
     mutationFn: async (body: UserPatch) => setUser(await api.patch('/me', { body })),
     onSuccess() {
-      PROFILE_DEPENDENT_KEYS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+      PROFILE_DEPENDENT_KEYS.forEach(
+        (queryKey) => void queryClient.invalidateQueries({ queryKey }),
+      );
     },
     onError,
   });

@@ -15,7 +15,9 @@ export function useProviderSignIn() {
 
   async function signInWithGoogle() {
     const identity = await googleSignIn.signIn();
-    return identity && api.post('/auth/google', { body: { identityToken: identity.identityToken } });
+    return (
+      identity && api.post('/auth/google', { body: { identityToken: identity.identityToken } })
+    );
   }
 
   /** Apple gets the nonce's hash and the server the nonce, so a leaked token alone is useless. */

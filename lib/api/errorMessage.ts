@@ -41,10 +41,7 @@ function formatRetryDelay(seconds: number): string {
 }
 
 /** Turns any error into user text. `overrides` rewords the codes that a screen can explain better. */
-export function getErrorMessage(
-  error: unknown,
-  overrides: MessageOverrides = {},
-): string {
+export function getErrorMessage(error: unknown, overrides: MessageOverrides = {}): string {
   if (error instanceof UserFacingError) return error.message;
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
   if (error.kind === 'network') return NETWORK_MESSAGE;

@@ -107,6 +107,14 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
 
   return {
     store,
-    actions: { restoreSession, startSession, endSession, signOut, setUser, refreshUser, renewTokenIfDue },
+    actions: {
+      restoreSession,
+      startSession,
+      endSession,
+      signOut,
+      setUser,
+      refreshUser,
+      renewTokenIfDue,
+    },
   };
 }

@@ -1,0 +1,68 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createFakeApi, createProblem } from '@/test/fakeApi';
+import { renderRoute } from '@/test/render';
+import { buildUser } from '@/test/users';
+
+const googleSignIn = { isAvailable: true, signIn: async () => ({ identityToken: 'token' }) };
+
+function createSignInApi() {
+  const api = createFakeApi();
+  api.on('post', '/auth/google', { token: 'token', user: buildUser() });
+  return api;
+}
+
+async function signIn() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+}
+
+it.each([
+  ['signed out', null, '/library', '/welcome'],
+  ['without a profile', 'onboarding', '/library', '/onboarding'],
+  ['signed in', buildUser(), '/', '/discover'],
+  ['signed in', buildUser(), '/welcome', '/discover'],
+] as const)('redirects a user who is %s', async (_name, user, path, expectedPath) => {
+  const { getPathname } = await renderRoute(path, { user });
+
+  await waitFor(() => expect(getPathname()).toBe(expectedPath));
+
+  expect(router.canGoBack()).toBe(false);
+});
+
+it('shows the terms without a session', async () => {
+  await renderRoute('/legal/terms', { user: null });
+
+  expect(await screen.findByText('Your stories stay yours')).toBeOnTheScreen();
+});
+
+it('opens a link after sign-in, above the tabs', async () => {
+  const options = { api: createSignInApi(), user: null, services: { googleSignIn } };
+  const { getPathname } = await renderRoute('/author/marsh_light', options);
+
+  await signIn();
+
+  await waitFor(() => expect(getPathname()).toBe('/author/marsh_light'));
+  expect(router.canGoBack()).toBe(true);
+});
+
+it('does not open the screen of an expired session for the next account', async () => {
+  const api = createSignInApi();
+  const options = { api, services: { googleSignIn } };
+  const { getPathname } = await renderRoute('/settings/profile', options);
+  api.on('get', '/handles/{handle}', () => {
+    throw createProblem('unauthenticated');
+  });
+  fireEvent.changeText(await screen.findByLabelText('Handle'), 'another_handle');
+  await screen.findByText(/Your session has ended/);
+
+  await signIn();
+
+  await waitFor(() => expect(getPathname()).toBe('/discover'));
+});
+
+it('explains an unknown link', async () => {
+  await renderRoute('/no/such/page');
+
+  expect(await screen.findByText('This page doesn’t exist.')).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { NameFields } from '@/components/account/nameFields';
+import { Avatar } from '@/components/ui/avatar';
+import { Field } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { useUpdateProfile } from '@/hooks/account/useUpdateProfile';
+import { showProfileError } from '@/lib/account/profileError';
+import { MAX_BIO_LENGTH, profileSchema } from '@/lib/account/profileSchema';
+import { useCurrentUser } from '@/providers/sessionProvider';
+
+import { SettingsFormScreen } from './settingsFormScreen';
+
+export function EditProfileScreen() {
+  const { displayName, handle, bio, email } = useCurrentUser();
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName, handle, bio },
+  });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
+  const updateProfile = useUpdateProfile((error) => showProfileError(error, form.setError));
+
+  return (
+    <SettingsFormScreen
+      title="Edit profile"
+      isDirty={form.formState.isDirty}
+      saveState={updateProfile}
+      onSave={form.handleSubmit((profile) => updateProfile.mutate(profile))}
+    >
+      <View className="items-center">
+        <Avatar name={typedName.trim() || displayName} seed={handle} size={84} />
+      </View>
+      <FormProvider {...form}>
+        <NameFields />
+      </FormProvider>
+      <Controller
+        control={form.control}
+        name="bio"
+        render={({ field, fieldState }) => (
+          <Field
+            ref={field.ref}
+            label="Bio"
+            placeholder="What do you write, or love to read?"
+            multiline
+            characterLimit={MAX_BIO_LENGTH}
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Text variant="caption" color="textTertiary">
+        {email && `Signed in as ${email}. `}
+        Your email and date of birth are never shown.
+      </Text>
+    </SettingsFormScreen>
+  );
+}

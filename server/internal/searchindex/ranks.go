@@ -13,7 +13,7 @@ import (
 // tierStartRanks holds the popularity rank at which tiers 1, 2 and 3 start. Each tier is about seven
 // times the size of the previous one, so a query that finds less than a page in one tier is expected
 // to find a few pages at most in the next.
-const tierStartRanks = "ARRAY[2000, 16000, 128000]"
+const tierStartRanks = "ARRAY[2001, 16001, 128001]"
 
 // popularityQueries select the popularity of each document. Among equally popular documents, those
 // that were never published rank last.

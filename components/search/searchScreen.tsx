@@ -1,0 +1,80 @@
+import { useNavigation } from 'expo-router';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { CategoryChips } from '@/components/discovery/categoryChips';
+import { OfflineState } from '@/components/ui/queryStates';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/searchField';
+import { StateView } from '@/components/ui/stateView';
+import { UnderlineTabs } from '@/components/ui/underlineTabs';
+import { useRecentSearches } from '@/hooks/search/useRecentSearches';
+import { useSearchInput } from '@/hooks/search/useSearchInput';
+import type { Category, SearchType } from '@/lib/api/schema.gen';
+import { createOptions } from '@/lib/labels/option';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/lib/search/query';
+import { useIsOnline } from '@/providers/connectivity';
+
+import { RecentSearchList } from './recentSearchList';
+import { SearchResults } from './searchResults';
+
+const TYPE_OPTIONS = createOptions<SearchType>({ works: 'Works', authors: 'Authors' });
+const LENGTH_MESSAGES = {
+  too_short: { title: 'Keep typing.', message: `Type at least ${MIN_QUERY_LENGTH} characters.` },
+  too_long: { title: 'That’s too long.', message: `Use at most ${MAX_QUERY_LENGTH} characters.` },
+};
+
+export function SearchScreen() {
+  const isOnline = useIsOnline();
+  const navigation = useNavigation();
+  const { input, query, changeInput, submitInput } = useSearchInput();
+  const { addSearch } = useRecentSearches();
+  const [type, setType] = useState<SearchType>('works');
+  const [category, setCategory] = useState<Category>();
+
+  // Half-typed text is not worth keeping, so a search is recorded when it is submitted, or when the
+  // user leaves the screen, as they do by opening a result.
+  useEffect(() => {
+    if (query.status !== 'valid') return;
+    return navigation.addListener('blur', () => addSearch(query.text));
+  }, [navigation, query, addSearch]);
+
+  function submitSearch(text: string) {
+    const submittedQuery = submitInput(text);
+    if (submittedQuery.status === 'valid') addSearch(submittedQuery.text);
+    Keyboard.dismiss();
+  }
+
+  function renderContent() {
+    if (!isOnline) return <OfflineState />;
+    if (query.status === 'empty') return <RecentSearchList onSelect={submitSearch} />;
+    if (query.status !== 'valid') {
+      return <StateView icon={TextCursorInput} {...LENGTH_MESSAGES[query.status]} />;
+    }
+    const params = { q: query.text, type, category };
+    // The key starts each set of results at the top.
+    return (
+      <SearchResults
+        key={JSON.stringify(params)}
+        params={params}
+        onClearCategory={() => setCategory(undefined)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <SearchField
+        label="Search stories and authors"
+        value={input}
+        onChangeText={changeInput}
+        onSubmitEditing={() => submitSearch(input)}
+        className="mx-5 mt-3"
+      />
+      <UnderlineTabs options={TYPE_OPTIONS} value={type} onChange={setType} className="mt-1" />
+      <CategoryChips value={category} onChange={setCategory} className="pb-1 pt-2" />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -2,11 +2,13 @@ package main
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"os"
 	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"talewick/server/internal/clock"
 	"talewick/server/internal/config"
@@ -38,6 +40,7 @@ func serve(ctx context.Context) error {
 		Google:   identity.NewGoogleClient(config.Google, identity.GoogleEndpoints, clock.System{}),
 		Receipts: subscription.UnavailableVerifier{},
 	}
+	redis.SetLogger(redisLogger{deps.Logger})
 	if deps.Apple, err = identity.NewAppleClient(config.Apple, identity.AppleEndpoints, deps.Clock); err != nil {
 		return err
 	}
@@ -61,6 +64,13 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	return server.Run(ctx)
+}
+
+// redisLogger logs the client's reconnection attempts at debug level, because the jobs already report an outage.
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.DebugContext(ctx, fmt.Sprintf(format, args...))
 }
 
 // tuneGarbageCollector collects less often than Go's default, because the live heap is a few megabytes

@@ -26,6 +26,8 @@ type guard struct {
 
 func (g guard) handleRequest(c *gin.Context) {
 	operation := g.operations[operationKey{c.Request.Method, c.FullPath()}]
+	// Responses depend on the viewer, so no shared cache may store one and no device may reuse one unchecked.
+	c.Header("Cache-Control", "private, no-cache")
 	// Authorization comes first, so that no large body is read for an anonymous client.
 	err := g.authorizeRequest(c, operation)
 	if err == nil {

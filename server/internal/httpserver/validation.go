@@ -40,7 +40,7 @@ func validateRequest(c *gin.Context, operation *operation) error {
 		Route:       operation.route,
 		Options: &openapi3filter.Options{
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
-			ExcludeRequestBody: c.ContentType() != gin.MIMEJSON && operation.content.Get(gin.MIMEJSON) == nil,
+			ExcludeRequestBody: operation.content.Get(gin.MIMEJSON) == nil,
 			KeepValidatedValue: true,
 		},
 	})

@@ -8,6 +8,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -15,7 +16,6 @@ import (
 )
 
 const (
-	workerCount       = 2
 	triggerBufferSize = 64
 	sweepTimeout      = 5 * time.Minute
 )
@@ -33,6 +33,8 @@ type Runner struct {
 	logger   *slog.Logger
 	sweeps   map[string]Sweep
 	triggers chan string
+	// runningNames is the set of sweeps in progress on this instance.
+	runningNames sync.Map
 }
 
 // NewRunner returns a runner that does nothing until Run is called.
@@ -80,7 +82,8 @@ func (r *Runner) Run(ctx context.Context) error {
 	defer scheduler.Shutdown()
 
 	server := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
-		Concurrency: workerCount,
+		// With one worker for each sweep, a sweep that waits on a slow service delays no other.
+		Concurrency: len(r.sweeps) + 1,
 		BaseContext: func() context.Context { return ctx },
 		Logger:      logger,
 		LogLevel:    asynq.WarnLevel,
@@ -108,8 +111,13 @@ func (r *Runner) enqueueTriggers(ctx context.Context) {
 	}
 }
 
-// processTask reports success even after a failure, because the next interval is the retry.
+// processTask reports success even when the sweep fails or is already running, because the next interval is the retry.
 func (r *Runner) processTask(ctx context.Context, task *asynq.Task) error {
+	if _, isRunning := r.runningNames.LoadOrStore(task.Type(), true); isRunning {
+		return nil
+	}
+	defer r.runningNames.Delete(task.Type())
+
 	if err := r.RunSweep(ctx, task.Type()); err != nil {
 		r.logger.Error("sweep failed", "sweep", task.Type(), "error", err)
 	}

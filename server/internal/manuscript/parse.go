@@ -71,9 +71,9 @@ func decodeText(content []byte, encodingLabel string) (string, error) {
 		decoder = chosenEncoding.NewDecoder()
 	}
 	decoded, _, err := transform.Bytes(unicode.BOMOverride(decoder), content)
-	// UTF-16 without a byte order mark can be valid UTF-8, with a NUL in every ASCII character.
-	if err != nil || bytes.IndexByte(decoded, 0) >= 0 {
+	// UTF-16 without a byte order mark can be valid UTF-8 that is full of NULs. A stray NUL is dropped.
+	if nulCount := bytes.Count(decoded, []byte{0}); err != nil || nulCount > 1+len(decoded)/100 {
 		return "", apperror.New(apperror.CodeEncodingRequired, "the file is not Unicode text; name its encoding in the encoding field")
 	}
-	return string(decoded), nil
+	return strings.ReplaceAll(string(decoded), "\x00", ""), nil
 }

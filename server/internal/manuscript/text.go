@@ -44,7 +44,7 @@ func readText(text string) *outline {
 			document.addHeading(strings.IndexByte("=-", nextLine[0])+1, toPlainText(line))
 			text = afterNextLine
 		default:
-			document.addPlainLine(line)
+			document.addPlainLine(strings.TrimRight(line, " \t"))
 		}
 		followsBlankLine = isBlank(line)
 	}
@@ -85,7 +85,7 @@ func (document *outline) addHeading(level int, title string) {
 
 func (document *outline) addPlainLine(line string) {
 	switch {
-	case len(line) > maxLabelByteCount || isBlank(line):
+	case len(line) > maxLabelByteCount || line == "":
 		document.addText(line + "\n")
 	case isOrnament(line) && !prose.IsSceneBreak(line):
 		document.addText(prose.SceneBreak + "\n")

@@ -78,6 +78,9 @@ func TestTextStructure(t *testing.T) {
 		"text without chapters is one chapter, titled after the file": {
 			"\n\n\tShe *ran*,\nand ran.\n\nEnd.\n", "draft", chapters{{Body: "\tShe *ran*,\nand ran.\n\nEnd."}},
 		},
+		"trailing spaces and a stray NUL are dropped": {
+			"Chapter\u00A01 \nA\x00. \n \nB.", "draft", chapters{{Title: "Chapter 1", Body: "A.\n\nB."}},
+		},
 		"table of contents stays text": {
 			"Contents.\nPrologue\nChapter 1: Salt 3\n\nPrologue\nA.\nChapter 1: Salt\nB.", "draft",
 			chapters{{Body: "Contents.\nPrologue\nChapter 1: Salt 3"}, {Title: "Prologue", Body: "A."}, {Title: "Chapter 1: Salt", Body: "B."}},

@@ -1,9 +1,6 @@
 package prose
 
-import (
-	"unicode"
-	"unicode/utf8"
-)
+import "unicode"
 
 // singleCharacterWords holds the ideographs and kana, which count as one word each.
 var singleCharacterWords = &unicode.RangeTable{
@@ -45,8 +42,8 @@ const (
 	classSingleCharacterWord
 )
 
-// asciiClasses avoids the range table lookups for ASCII, because every save counts the whole body.
-var asciiClasses = func() (classes [utf8.RuneSelf]characterClass) {
+// basicPlaneClasses avoids the range table lookups for all common scripts, because every save counts the whole body.
+var basicPlaneClasses = func() (classes [1 << 16]characterClass) {
 	for character := range classes {
 		classes[character] = classifyCharacter(rune(character))
 	}
@@ -60,8 +57,8 @@ func CountWords(body string) int {
 	isInWord := false
 	for index, character := range body {
 		var class characterClass
-		if character < utf8.RuneSelf {
-			class = asciiClasses[character]
+		if int(character) < len(basicPlaneClasses) {
+			class = basicPlaneClasses[character]
 		} else {
 			class = classifyCharacter(character)
 		}

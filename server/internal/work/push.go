@@ -29,13 +29,14 @@ const (
 
 // pushStatement checks the author and the revision, snapshots the previous text if that is due, saves the
 // new one and stores the mutation, in one round trip. Its parameters are numbered so that the body is sent once.
-// The samples detect a replacement by other text of the same length.
+// The samples detect a replacement by other text of the same length. split_part returns the whole body for a
+// missing sample, and is several times faster than strpos, which counts the characters before a match.
 const pushStatement = `
 	WITH previous AS MATERIALIZED (
 		SELECT chapters.id, chapters.revision, chapters.title, body, word_count, chapters.updated_at, published_revision,
 			CASE
 				WHEN octet_length($6::text) * 5 < octet_length(body) * 4
-					OR (SELECT count(*) FROM unnest(body_samples) AS sample WHERE strpos($6, sample) = 0) >= 2 THEN 'large_deletion'
+					OR (SELECT count(*) FROM unnest(body_samples) AS sample WHERE split_part($6, sample, 1) = $6) >= 2 THEN 'large_deletion'
 				WHEN snapshot_at IS NULL OR snapshot_at <= $10 THEN 'autosave'
 			END AS reason
 		FROM chapters JOIN works ON works.id = chapters.work_id
@@ -160,10 +161,12 @@ func sampleBody(body string) model.TextArray[string] {
 		return offset
 	}
 	sampleByteCount := min(bodySampleByteCount, len(body)/bodySampleCount)
-	samples := make(model.TextArray[string], bodySampleCount)
-	for index := range samples {
+	var samples model.TextArray[string]
+	for index := range bodySampleCount {
 		start := index * len(body) / bodySampleCount
-		samples[index] = body[alignOffset(start):alignOffset(start+sampleByteCount)]
+		if sample := body[alignOffset(start):alignOffset(start+sampleByteCount)]; sample != "" {
+			samples = append(samples, sample)
+		}
 	}
 	return samples
 }

@@ -76,6 +76,17 @@ func TestSmallRemovalMakesNoSnapshot(t *testing.T) {
 	assert.Empty(t, f.listVersions(chapterID))
 }
 
+func TestAppendingToShortTextMakesNoSnapshot(t *testing.T) {
+	f := newDraftFixture(t)
+	chapterID := f.createChapterWithText("")
+
+	for _, body := range []string{"雾", "雾中的灯塔", "雾中的灯塔 shone"} {
+		f.saveText(chapterID, body)
+	}
+
+	assert.Empty(t, f.listVersions(chapterID))
+}
+
 func TestPublishingSnapshotsText(t *testing.T) {
 	f := newDraftFixture(t)
 

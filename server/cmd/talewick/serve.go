@@ -22,7 +22,7 @@ import (
 
 const (
 	defaultGCPercent        = 800
-	defaultMemoryLimitBytes = 160 << 20
+	defaultMemoryLimitBytes = 128 << 20
 )
 
 func serve(ctx context.Context) error {

@@ -16,7 +16,7 @@ import (
 )
 
 // RevocationSweep names the sweep that revokes the Apple tokens of deleted accounts.
-const RevocationSweep = "account:revoke-apple-tokens"
+const RevocationSweep = "revoke_apple_tokens"
 
 // Handler implements the operations tagged account.
 type Handler struct {

@@ -24,7 +24,7 @@ import (
 )
 
 // PurgeSweep names the sweep that deletes expired codes and sessions.
-const PurgeSweep = "auth:purge"
+const PurgeSweep = "purge_codes_and_sessions"
 
 // Dependencies is what a Handler needs. Secret keys the hashes of email codes.
 type Dependencies struct {

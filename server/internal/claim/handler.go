@@ -20,7 +20,7 @@ import (
 )
 
 // NoticeSweep names the sweep that emails decisions to authors.
-const NoticeSweep = "claim:send-notices"
+const NoticeSweep = "send_claim_notices"
 
 const minStatementLength = 20
 

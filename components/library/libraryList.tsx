@@ -15,7 +15,7 @@ import { UnavailableRow } from './unavailableRow';
 
 type LibraryListProps = Pick<
   ScreenListProps<LibraryEntry>,
-  'onRefresh' | 'onLoadMore' | 'isLoadingMore'
+  'onRefresh' | 'onLoadMore' | 'isLoadingMore' | 'ListFooterComponent'
 > & { entries: LibraryEntry[]; hasContinueCard: boolean };
 
 export function LibraryList({ entries, hasContinueCard, ...listProps }: LibraryListProps) {

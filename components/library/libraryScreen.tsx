@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chipRow';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/iconButton';
+import { getPagedListProps } from '@/components/ui/pagedListProps';
 import { QueryView } from '@/components/ui/queryView';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/searchField';
@@ -92,8 +93,7 @@ export function LibraryScreen() {
               entries={entries}
               hasContinueCard={view === 'saved' && filter.query === ''}
               onRefresh={library.refetch}
-              onLoadMore={library.loadMore}
-              isLoadingMore={library.isLoadingMore}
+              {...getPagedListProps(library.pagedQuery)}
             />
           )
         }

@@ -51,9 +51,6 @@ export function useLibrary(filter: LibraryFilter) {
     data: list.data || entries.length > 0 ? entries : undefined,
     error: list.error,
     refetch: list.refetch,
-    isLoadingMore: list.isFetchingNextPage,
-    loadMore() {
-      if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
-    },
+    pagedQuery: list,
   };
 }

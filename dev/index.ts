@@ -4,6 +4,7 @@ import packageJson from '../package.json';
 import { registerApp } from '../registerApp';
 
 import { apiUrl } from './apiUrl';
+import { fakeBilling } from './fakeBilling';
 import { AccountChooserHost } from './services/accountChooser';
 import type { DeviceServices } from './services/deviceServices';
 import { fakeAppleSignIn, fakeGoogleSignIn } from './services/fakeIdentityProviders';
@@ -23,6 +24,7 @@ registerApp({
   ...deviceServices,
   apiUrl,
   appVersion: packageJson.version,
+  billing: fakeBilling,
   googleSignIn: fakeGoogleSignIn,
   appleSignIn: fakeAppleSignIn,
   LinearGradient: FakeLinearGradient,

@@ -3,6 +3,7 @@ import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import type { Services } from '@/types/services';
 
 import { appleSignIn } from './appleSignIn';
+import { billing } from './billing';
 import { DateTimePicker } from './dateTimePicker';
 import { files } from './files';
 import { createGoogleSignIn } from './googleSignIn';
@@ -18,6 +19,7 @@ export function createPlatformServices(apiUrl: string): Services {
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
     secureStore,
     files,
+    billing,
     googleSignIn: createGoogleSignIn({
       webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
       iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

@@ -54,3 +54,6 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     signIn: jest.fn(),
   },
 }));
+
+// Jest has no native views, and a sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -1,12 +1,15 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { Billing } from './billing';
+
 /** What an entry point hands to the app: the server's address and the native modules that vary. */
 export interface Services {
   apiUrl: string;
   appVersion: string;
   secureStore: SecureStore;
   files: Files;
+  billing: Billing;
   googleSignIn: GoogleSignIn;
   appleSignIn: AppleSignIn;
   LinearGradient: ComponentType<LinearGradientProps>;

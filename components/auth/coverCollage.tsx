@@ -11,15 +11,15 @@ const COVERS: { category: Category; paletteIndex: number; motifIndex: number }[]
   { category: 'paranormal', paletteIndex: 10, motifIndex: 0 },
   { category: 'romance', paletteIndex: 2, motifIndex: 2 },
   { category: 'adventure', paletteIndex: 1, motifIndex: 1 },
-  { category: 'historical', paletteIndex: 11, motifIndex: 5 },
-  { category: 'science_fiction', paletteIndex: 5, motifIndex: 3 },
+  { category: 'historical', paletteIndex: 11, motifIndex: 3 },
+  { category: 'science_fiction', paletteIndex: 5, motifIndex: 5 },
   { category: 'mystery', paletteIndex: 3, motifIndex: 4 },
   { category: 'fantasy', paletteIndex: 0, motifIndex: 0 },
   { category: 'poetry', paletteIndex: 6, motifIndex: 4 },
   { category: 'thriller', paletteIndex: 8, motifIndex: 2 },
   { category: 'short_stories', paletteIndex: 7, motifIndex: 1 },
   { category: 'literary', paletteIndex: 4, motifIndex: 4 },
-  { category: 'humor', paletteIndex: 9, motifIndex: 5 },
+  { category: 'humor', paletteIndex: 9, motifIndex: 3 },
 ];
 
 const GAP = 12;
@@ -66,7 +66,7 @@ export function CoverCollage() {
         className="flex-row"
         style={{
           gap: GAP,
-          marginTop: isTablet ? -110 : -8,
+          marginTop: isTablet ? -110 : 8,
           transform: [{ rotate: '-9deg' }],
           transformOrigin: 'center top',
         }}

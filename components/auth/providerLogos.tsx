@@ -30,7 +30,7 @@ export function GoogleLogo() {
 
 export function AppleLogo() {
   return (
-    <View aria-hidden className="-mt-1">
+    <View aria-hidden className="-mt-0.5">
       <Svg width={20} height={20} viewBox="0 0 24 24">
         <Path
           fill="#000000"

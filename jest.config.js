@@ -27,8 +27,6 @@ function createProject(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.ts',
       '^@/(.*)$': '<rootDir>/$1',
-      // The source, as Metro resolves it: in the CommonJS build, worklets capture all of react-native.
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       // expo-router's testing library replaces Reanimated with this mock, which lacks exports.
       '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.ts',
     },

@@ -57,3 +57,6 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 
 // Jest has no native views, and a sheet warns when its scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// Metro bundles the source. In the CommonJS build, worklets capture the whole of react-native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));

@@ -1,0 +1,111 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { OwnWorkDetail } from '@/lib/api/schema.gen';
+
+import { backend, type TestUser } from './backend';
+
+const SENTENCES = [
+  'The lighthouse had moved again, and nobody on the quay would say so.',
+  'She paced the distance twice and wrote the number *in the margin*.',
+  'Out past the breakwater the tide was going the wrong way.',
+];
+
+/** Paragraphs of one to three sentences, each starting with its label: "3.45" is index 45 of chapter 3. */
+export function buildChapterBody(label: number | string, paragraphCount = 120): string {
+  return Array.from({ length: paragraphCount }, (_, index) =>
+    [`${label}.${index}`, ...SENTENCES.slice(0, 1 + (index % SENTENCES.length))].join(' '),
+  ).join('\n\n');
+}
+
+export function getChapterPath(
+  work: Pick<OwnWorkDetail, 'id'> & { chapters: { id: string }[] },
+  chapterNumber: number,
+) {
+  return `/work/${work.id}/chapter/${work.chapters[chapterNumber - 1]?.id}`;
+}
+
+/** Publishes a serial of labelled paragraphs and creates a user to read it. */
+export async function createSerial(chapterCount: number) {
+  const [author, reader] = await Promise.all([backend.createUser(), backend.createUser()]);
+  const chapters = Array.from({ length: chapterCount }, (_, index) => ({
+    title: `Part ${index + 1}`,
+    body: buildChapterBody(index + 1),
+  }));
+  return { author, reader, work: await backend.createWork(author, { chapters }) };
+}
+
+export async function publishChapterText(
+  { api }: TestUser,
+  chapter: { id: string; workId: string; title: string; body: string; baseRevision: number },
+) {
+  const { id, ...text } = chapter;
+  const params = { path: { id } };
+  const { revision } = await api.put('/chapters/{id}', {
+    params,
+    body: { ...text, mutationId: crypto.randomUUID() },
+  });
+  await api.post('/chapters/{id}/publish', { params, body: { revision, rightsConfirmed: true } });
+}
+
+export async function getServerProgress({ api }: TestUser, workId: string) {
+  return (await api.get('/works/{id}', { params: { path: { id: workId } } })).viewer.progress;
+}
+
+/** Returns the label of the paragraph at the top of the screen. */
+export function getTopParagraph(page: Page): Promise<string | undefined> {
+  return page.getByTestId('paragraph').evaluateAll((paragraphs) => {
+    const visible = paragraphs
+      .map((paragraph) => ({ text: paragraph.textContent, box: paragraph.getBoundingClientRect() }))
+      .filter(({ box }) => box.bottom > 0 && box.top < innerHeight)
+      .sort((first, second) => first.box.top - second.box.top);
+    return visible[0]?.text?.split(' ')[0];
+  });
+}
+
+export function expectTopParagraph(page: Page, label: string | undefined) {
+  return expect.poll(() => getTopParagraph(page)).toBe(label);
+}
+
+export async function scrollText(page: Page, distance: number) {
+  await page.mouse.move(150, 250);
+  await page.mouse.wheel(0, distance);
+}
+
+/** Scrolls down, as a reader would, until the top line of the screen is in the paragraph `label`. */
+export async function scrollToParagraph(page: Page, label: string) {
+  const paragraph = page
+    .getByTestId('paragraph')
+    .filter({ hasText: new RegExp(`^${label.replace('.', '\\.')} `) });
+  await expect(page.getByTestId('paragraph').first()).toBeVisible();
+  await expect(async () => {
+    const top = await paragraph.evaluateAll(
+      ([element]) => element?.getBoundingClientRect().top ?? innerHeight,
+    );
+    await scrollText(page, top + 4);
+    expect(Math.abs(top + 4)).toBeLessThan(2);
+  }).toPass({ intervals: [150], timeout: 90_000 });
+}
+
+export function getStatusStrip(page: Page) {
+  return page.getByRole('button', { name: 'Show reading controls' });
+}
+
+export async function pressReaderControl(page: Page, name: string) {
+  const control = page.getByTestId('reader-page').getByRole('button', { name, exact: true });
+  await expect(getStatusStrip(page).or(control).first()).toBeVisible();
+  if (await getStatusStrip(page).isVisible()) await getStatusStrip(page).click();
+  await control.click();
+}
+
+/** Replaces the browser's speech engine, which has no voice when headless, with one that never finishes by itself. */
+export async function installFakeSpeech(page: Page) {
+  await page.addInitScript(() => {
+    let current: SpeechSynthesisUtterance | undefined;
+    speechSynthesis.speak = (utterance) => void (current = utterance);
+    speechSynthesis.cancel = () => void (current = undefined);
+    addEventListener('finishUtterance', () => current?.dispatchEvent(new Event('end')));
+  });
+  return {
+    finishUtterance: () => page.evaluate(() => dispatchEvent(new Event('finishUtterance'))),
+  };
+}

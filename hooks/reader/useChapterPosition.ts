@@ -1,0 +1,112 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { findChapterContext, type ChapterContext } from '@/lib/reader/chapterContext';
+import {
+  FINISHED_PCT,
+  findParagraphPosition,
+  findPositionAtPercent,
+  toTextPosition,
+  type ParagraphPosition,
+} from '@/lib/reading/position';
+import { selectNewestProgress } from '@/lib/reading/progress';
+import type { ProgressRecorder } from '@/lib/reading/progressRecorder';
+import { findOpeningPosition } from '@/lib/reading/readingRecord';
+import type { Paragraph } from '@/lib/text/paragraphs';
+import { showToast } from '@/lib/toast';
+import { useReading } from '@/providers/readingProvider';
+
+import { useProgressWriter } from './useProgressWriter';
+import { useRemoteProgress } from './useRemoteProgress';
+import { useScrollAnchor } from './useScrollAnchor';
+
+type Options = {
+  context: ChapterContext;
+  paragraphs: Paragraph[];
+  onUserScroll: () => void;
+  onOpenChapter: (chapterId: string) => void;
+};
+
+function getOpening(
+  recorder: ProgressRecorder,
+  { work, chapter, nextChapter }: ChapterContext,
+  paragraphs: Paragraph[],
+) {
+  const record = recorder.getRecord(work.id);
+  const progress = selectNewestProgress(record?.progress, work.viewer.progress);
+  const saved = findOpeningPosition({
+    chapterId: chapter.id,
+    isLastChapter: !nextChapter,
+    progress,
+    record,
+  });
+  return {
+    progress,
+    offsetPct: saved.offsetPct,
+    position: findParagraphPosition(paragraphs, saved),
+  };
+}
+
+/** Opens the chapter at its saved position and saves every later move. */
+export function useChapterPosition({ context, paragraphs, onUserScroll, onOpenChapter }: Options) {
+  const { work, chapter } = context;
+  const { progress: recorder } = useReading();
+  const recordPosition = useProgressWriter();
+  const [opening] = useState(() => getOpening(recorder, context, paragraphs));
+  const [percent, setPercent] = useState(Math.round(opening.offsetPct));
+
+  function savePosition(position: ParagraphPosition, isAtEnd = false) {
+    const textPosition = toTextPosition(paragraphs, position);
+    const offsetPct = isAtEnd ? FINISHED_PCT : textPosition.offsetPct;
+    setPercent(Math.round(offsetPct));
+    recordPosition(context, { ...textPosition, offsetPct });
+  }
+
+  const { anchor, listProps } = useScrollAnchor(opening.position, (position, isAtEnd) => {
+    savePosition(position, isAtEnd);
+    onUserScroll();
+  });
+
+  const saveOpening = useEffectEvent(() => {
+    // Reopening the saved chapter writes nothing, so it cannot override another device's progress.
+    if (opening.progress?.chapterId === chapter.id) return;
+    recordPosition(context, toTextPosition(paragraphs, opening.position));
+  });
+  useEffect(() => saveOpening(), []);
+
+  useRemoteProgress(work, opening.progress, (remote) => {
+    if (remote.chapterId === chapter.id) {
+      anchor.pinPosition(findParagraphPosition(paragraphs, remote));
+      setPercent(Math.round(remote.offsetPct));
+      return;
+    }
+    const target = findChapterContext(work, remote.chapterId);
+    if (!target) return;
+    const action = { label: 'Go there', onPress: () => onOpenChapter(remote.chapterId) };
+    showToast(`On another device you reached “${target.displayTitle}”.`, { action });
+  });
+
+  function markFinished() {
+    if (percent < FINISHED_PCT) savePosition(anchor.getPosition(), true);
+  }
+
+  return {
+    // A chapter that fits on the screen has no scrolling that could finish it.
+    listProps: { ...listProps, onLoad: () => anchor.isWholeTextVisible() && markFinished() },
+    markFinished,
+    percent,
+    isResumed: opening.offsetPct > 0,
+    isFirstVisit: opening.progress === null,
+    getPosition: anchor.getPosition,
+
+    seekToPercent(offsetPct: number) {
+      const position = findPositionAtPercent(paragraphs, offsetPct);
+      anchor.pinPosition(position);
+      savePosition(position);
+    },
+
+    followPosition(position: ParagraphPosition) {
+      anchor.animateToPosition(position);
+      savePosition(position);
+    },
+  };
+}

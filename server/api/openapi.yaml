@@ -1660,12 +1660,21 @@ components:
         nextPage: { type: string, nullable: true }
         claimCount: { type: integer }
         appealCount: { type: integer }
+    ClaimWorkMetadata:
+      type: object
+      required: [summary, language, contentRating, warnings]
+      properties:
+        summary: { type: string }
+        language: { allOf: [{ $ref: '#/components/schemas/Language' }], nullable: true }
+        contentRating: { allOf: [{ $ref: '#/components/schemas/ContentRating' }], nullable: true }
+        warnings: { type: array, items: { $ref: '#/components/schemas/Warning' } }
     ModerationCase:
       type: object
-      required: [claim, claimant, chapters, authorWorks, earlierTakedowns]
+      required: [claim, claimant, metadata, chapters, authorWorks, earlierTakedowns]
       properties:
         claim: { $ref: '#/components/schemas/Claim' }
         claimant: { allOf: [{ $ref: '#/components/schemas/Author' }], nullable: true }
+        metadata: { allOf: [{ $ref: '#/components/schemas/ClaimWorkMetadata' }], nullable: true, description: 'Null when the claim has no work' }
         chapters: { type: array, items: { $ref: '#/components/schemas/ChapterSummary' } }
         authorWorks: { type: array, items: { $ref: '#/components/schemas/ClaimWork' }, description: 'The author''s published works, for a report on an author' }
         earlierTakedowns: { type: array, items: { $ref: '#/components/schemas/Claim' } }

@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/ui/listRow';
 import { Switch } from '@/components/ui/switch';
 import { useUpdateContentFilters } from '@/hooks/discovery/useUpdateContentFilters';
-import { canRateMature } from '@/lib/authoring/canRateMature';
+import { ADULT_AGE, calculateAge } from '@/lib/account/age';
 import type { ContentFilters, Warning } from '@/lib/api/schema.gen';
 import { WARNING_OPTIONS } from '@/lib/labels/work';
 import { useCurrentUser } from '@/providers/sessionProvider';
@@ -29,7 +29,7 @@ export function FilterSwitches({ savedFilters }: { savedFilters: ContentFilters 
 
   return (
     <>
-      {canRateMature(birthDate) && (
+      {calculateAge(birthDate) >= ADULT_AGE && (
         <HideRow
           title="Mature rating"
           isHidden={filters.hideMature}

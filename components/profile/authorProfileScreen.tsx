@@ -27,7 +27,9 @@ export function AuthorProfileScreen({ handle }: { handle: string }) {
       <IconButton
         icon={Share2}
         label="Share profile"
-        onPress={() => shareLink(`${shownAuthor.displayName} on Talewick`, `/author/${shownAuthor.handle}`)}
+        onPress={() =>
+          shareLink(`${shownAuthor.displayName} on Talewick`, `/author/${shownAuthor.handle}`)
+        }
       />
       {shownAuthor.id !== viewer.id && <AuthorMenu author={shownAuthor} />}
     </>

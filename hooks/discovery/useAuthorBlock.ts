@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Author } from '@/lib/api/schema.gen';
 import { invalidateDiscoveryResults } from '@/lib/discovery/invalidateResults';
-import { showMutationError } from '@/lib/api/mutationError';
+import { showRefusalToast } from '@/lib/api/errorToast';
 import { showToast } from '@/lib/toast';
 import { useApi } from '@/providers/sessionProvider';
 
@@ -29,7 +29,7 @@ export function useAuthorBlock(author: Author) {
         action: { label: 'Undo', onPress: () => setBlocked(!isNowBlocked) },
       });
     },
-    onError: showMutationError,
+    onError: showRefusalToast,
   });
 
   return {

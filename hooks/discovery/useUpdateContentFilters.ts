@@ -3,7 +3,7 @@ import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-q
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { ContentFilters, ContentFiltersPatch } from '@/lib/api/schema.gen';
 import { invalidateDiscoveryResults } from '@/lib/discovery/invalidateResults';
-import { showMutationError } from '@/lib/api/mutationError';
+import { showRefusalToast } from '@/lib/api/errorToast';
 import { useApi } from '@/providers/sessionProvider';
 
 const mutationKey = queryKeys.contentFilters();
@@ -23,7 +23,7 @@ export function useUpdateContentFilters(savedFilters: ContentFilters) {
       queryClient.setQueryData(queryKeys.contentFilters(), filters);
       invalidateDiscoveryResults(queryClient);
     },
-    onError: showMutationError,
+    onError: showRefusalToast,
   });
   const pendingPatches = useMutationState({
     filters: { mutationKey, status: 'pending' },

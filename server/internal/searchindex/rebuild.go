@@ -3,6 +3,7 @@ package searchindex
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -32,7 +33,12 @@ func Rebuild(ctx context.Context, db *gorm.DB) error {
 		if err := RefreshRanks(ctx, tx); err != nil {
 			return err
 		}
-		for _, statement := range append(indexDefinitions, fmt.Sprintf("ANALYZE %s, %s", WorkTable, AuthorTable)) {
+		statements := slices.Concat(
+			[]string{"SET LOCAL maintenance_work_mem = '256MB'"},
+			indexDefinitions,
+			[]string{fmt.Sprintf("ANALYZE %s, %s", WorkTable, AuthorTable)},
+		)
+		for _, statement := range statements {
 			if err := tx.Exec(statement).Error; err != nil {
 				return fmt.Errorf("execute %q: %w", statement, err)
 			}

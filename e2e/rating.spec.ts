@@ -44,11 +44,15 @@ test('dragging across the stars selects the step under the finger', async ({ app
 test('a rating made offline survives a restart and is sent once online', async ({ app, page }) => {
   const { reader, work } = await createReadWork();
   await app.open(`/work/${work.id}`, reader);
-  await expect(page.getByText('No ratings')).toBeVisible();
+  await expect(
+    page.getByText('No ratings', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
   await app.goOffline();
 
   await rateWork(page, 2.5);
-  await expect(page.getByText('Offline · 1 change waiting')).toBeVisible();
+  await expect(
+    page.getByText('Offline · 1 change waiting').filter({ visible: true }),
+  ).toBeVisible();
   await app.restart(`/work/${work.id}`);
   await expect(page.getByText('2.5 · 1 rating')).toBeVisible();
   await app.goOnline();
@@ -64,6 +68,8 @@ test('removing a rating takes it out of the average', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Rated 5' }).click();
   await page.getByRole('button', { name: 'Remove rating' }).click();
 
-  await expect(page.getByText('No ratings')).toBeVisible();
+  await expect(
+    page.getByText('No ratings', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
   await expect.poll(() => getWork(reader, work.id)).toMatchObject({ ratingCount: 0 });
 });

@@ -5,6 +5,7 @@ import { COVER_PALETTES } from '@/lib/cover/palettes';
 import type { App } from './support/app';
 import { backend, type TestUser } from './support/backend';
 import { expect, test } from './support/fixtures';
+import { signInByEmail } from './support/signIn';
 
 async function captureCover(app: App, workId: string, viewer: TestUser) {
   await app.open(`/work/${workId}`, viewer);
@@ -33,12 +34,7 @@ test('a link to a work opens it after signing in', async ({ app, page }) => {
   const work = await backend.createWork(await backend.createUser());
 
   await app.open(`/work/${work.id}`);
-  await page.getByRole('button', { name: 'Continue with email' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(reader.email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  const codeField = page.getByRole('textbox', { name: /code/i });
-  await expect(codeField).toBeVisible();
-  await codeField.fill(await backend.getEmailCode(reader.email));
+  await signInByEmail(page, reader.email);
 
   await expect(page.getByRole('heading', { name: work.title })).toBeVisible();
 });

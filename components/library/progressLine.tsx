@@ -22,7 +22,10 @@ export function ProgressLine({ entry, children }: { entry: LibraryEntry; childre
       </View>
       {children}
       {entry.newChapterCount > 0 && (
-        <Badge tone="accent" label={`${formatNumber(entry.newChapterCount)} new`} />
+        // The opaque ground keeps the badge's contrast on the continue card's tint.
+        <View className="rounded-md bg-background">
+          <Badge tone="accent" label={`${formatNumber(entry.newChapterCount)} new`} />
+        </View>
       )}
     </View>
   );

@@ -49,7 +49,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={label}
-      aria-selected={role === 'button' ? isSelected : undefined}
+      accessibilityState={role === 'button' ? { selected: isSelected } : undefined}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       className={TARGET_CLASS_NAME}

@@ -24,7 +24,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       onPress={() => onPress()}
       className={cn('h-11 w-11 items-center justify-center rounded-full', className)}

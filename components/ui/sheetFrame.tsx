@@ -41,6 +41,14 @@ export type SheetFrameProps = {
 /** The behavior that every sheet shares. Screens use `Sheet` or `ListSheet`. */
 export function SheetFrame({ children, ...props }: SheetFrameProps) {
   const isMounted = useDelayedUnmount(props.isOpen, ANIMATION.duration);
+
+  // Runs before the portal mounts the content, so a field in the sheet can still take focus.
+  useEffect(() => {
+    if (!props.isOpen) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [props.isOpen]);
+
   if (!isMounted) return null;
   return (
     <Portal>
@@ -84,7 +92,6 @@ function SheetOverlay({
   useBackHandler(isOpen, requestClose);
 
   useEffect(() => {
-    Keyboard.dismiss();
     if (!isOpen) {
       sheetRef.current?.close();
       return;
@@ -121,6 +128,8 @@ function SheetOverlay({
         animationConfigs={ANIMATION}
         topInset={insets.top + TOP_MARGIN}
         enablePanDownToClose={isDismissible}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         activeOffsetY={DRAG_ACTIVE_OFFSET_Y}
         failOffsetX={DRAG_FAIL_OFFSET_X}
         keyboardBlurBehavior="restore"

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createFakeApi, createProblem, FAKE_API_URL } from '@/test/fakeApi';
+import { pressButton } from '@/test/press';
 import { renderWithProviders, setOnline } from '@/test/render';
 import {
   buildChapterSummary,
@@ -18,10 +19,6 @@ async function renderWork(overrides: SampleWorkOverrides = {}) {
   const app = await renderWithProviders(<WorkDetailScreen workId="work-1" />, { api });
   await screen.findByRole('heading', { name: 'The Salt Cartographer' });
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Work Detail', () => {

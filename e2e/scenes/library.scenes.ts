@@ -45,7 +45,7 @@ defineScene('library-unavailable', async ({ app, page }) => {
 defineScene('library-offline', async ({ app, page }) => {
   await openSampleLibrary(app);
   await app.goOffline();
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible();
 });
 
 defineScene('library-empty', async ({ app, page }) => {

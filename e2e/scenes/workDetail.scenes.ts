@@ -76,7 +76,9 @@ defineScene('work-detail-offline', async ({ app, page }) => {
   await openSampleWork(app);
   await app.goOffline();
   await page.getByRole('button', { name: /Library/ }).click();
-  await expect(page.getByText('Offline · 1 change waiting')).toBeVisible();
+  await expect(
+    page.getByText('Offline · 1 change waiting').filter({ visible: true }),
+  ).toBeVisible();
 });
 
 defineScene('work-detail-loading', async ({ app, page }) => {

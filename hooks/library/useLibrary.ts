@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 
 import { useLocalReadingByWork } from '@/hooks/reading/useLocalReading';
 import { usePendingWrites } from '@/hooks/sync/usePendingWrites';
+import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { flattenPages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { WorkDetail } from '@/lib/api/schema.gen';
@@ -11,6 +12,8 @@ import { buildLibraryEntries, type LibraryFilter } from '@/lib/library/entries';
 import { useIsOnline } from '@/providers/connectivity';
 
 import { useLibraryQuery } from './useLibraryQuery';
+
+const FILTER_DELAY_MS = 300;
 
 /**
  * The Library's rows for `filter`. Filtering runs on the device, so it is instant and works
@@ -29,7 +32,11 @@ export function useLibrary(filter: LibraryFilter) {
   });
   const isNarrowed = query !== '' || filter.view === 'new_chapters';
   const needsServerFilter = isNarrowed && isOnline && fullList.hasNextPage;
-  const narrowedList = useLibraryQuery({ view: filter.view, query }, needsServerFilter);
+  const isQueryStable = useDebouncedValue(query, FILTER_DELAY_MS) === query;
+  const narrowedList = useLibraryQuery(
+    { view: filter.view, query },
+    needsServerFilter && isQueryStable,
+  );
   const list = needsServerFilter ? narrowedList : fullList;
 
   // The tab stays mounted, so returning to it is the moment to look for new chapters.

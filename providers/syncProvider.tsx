@@ -7,8 +7,8 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/syncEngine';
 import {
   createDeferralNotice,
-  getPublicQueryKeys,
   handleWriteOutcome,
+  invalidatePublicQueries,
 } from '@/lib/sync/syncFeedback';
 import { showToast } from '@/lib/toast';
 import { useIsOnline } from '@/providers/connectivity';
@@ -27,11 +27,7 @@ function createAccountEngine(accountId: string, api: ApiClient, queryClient: Que
       showToast('The chapter you wrote in is in the trash. Restore it there to get your text.');
       void queryClient.invalidateQueries({ queryKey: queryKeys.trash() });
     },
-    onPublicationChanged(workId) {
-      for (const queryKey of [...getPublicQueryKeys(workId), queryKeys.works()]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
-    },
+    onPublicationChanged: (workId) => invalidatePublicQueries(queryClient, workId),
   });
   engine.queue.onSettled((outcome) => {
     deferralNotice.reset();

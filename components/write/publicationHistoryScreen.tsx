@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 
 import { Header } from '@/components/ui/header';
 import { ListSkeleton } from '@/components/ui/listSkeleton';
+import { getPagedListProps } from '@/components/ui/pagedListProps';
 import { QueryView } from '@/components/ui/queryView';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
@@ -49,8 +50,7 @@ function RecordList({ work }: { work: LocalWork }) {
           keyExtractor={(record) => record.id}
           renderItem={({ item }) => <PublicationRecordCard record={item} work={work} />}
           onRefresh={query.refetch}
-          onLoadMore={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-          isLoadingMore={query.isFetchingNextPage}
+          {...getPagedListProps(query)}
           ListHeaderComponent={
             <Text variant="caption" color="textSecondary" className="px-5 pb-4">
               Each record holds a fingerprint of the text at that moment, which shows what you

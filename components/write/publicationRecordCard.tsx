@@ -18,10 +18,15 @@ const ACTION_BADGES: Record<PublicationAction, BadgeProps> = {
   reinstate: { label: 'Reinstated', tone: 'success' },
 };
 
-type RecordProps = { record: PublicationRecord; work: LocalWork };
+type RecordProps = {
+  record: PublicationRecord;
+  /** The author's current text, to compare with. A moderator has none. */
+  work?: LocalWork;
+};
 
 export function PublicationRecordCard({ record, work }: RecordProps) {
-  const isWorkRecord = record.chapterId === null && record.chapterTitle === null;
+  const isWorkRecord = record.chapterTitle === null;
+  const isChapterPurged = !isWorkRecord && record.chapterId === null;
   return (
     <Card className="mx-5 mb-3 gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -37,7 +42,7 @@ export function PublicationRecordCard({ record, work }: RecordProps) {
         {`SHA-256 ${record.contentHash.replace(/.{8}(?!$)/g, '$& ')}`}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        {(isWorkRecord || record.chapterId !== null) && <HashMatch record={record} work={work} />}
+        {work && !isChapterPurged && <HashMatch record={record} work={work} />}
         {record.rightsConfirmed && (
           <Text variant="caption" color="textTertiary">
             Rights confirmed
@@ -48,7 +53,7 @@ export function PublicationRecordCard({ record, work }: RecordProps) {
   );
 }
 
-function HashMatch({ record, work }: RecordProps) {
+function HashMatch({ record, work }: Required<RecordProps>) {
   const currentHash = useCurrentHash(work, record.chapterId);
   if (currentHash === record.contentHash) {
     return (

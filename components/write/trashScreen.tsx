@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/listRow';
 import { ListSkeleton } from '@/components/ui/listSkeleton';
+import { getPagedListProps } from '@/components/ui/pagedListProps';
 import { QueryView } from '@/components/ui/queryView';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
@@ -35,8 +36,7 @@ export function TrashScreen() {
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <TrashRow item={item} onRestore={() => restoreItem(item)} />}
           onRefresh={query.refetch}
-          onLoadMore={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-          isLoadingMore={query.isFetchingNextPage}
+          {...getPagedListProps(query)}
           ListHeaderComponent={
             <Text variant="caption" color="textSecondary" className="px-5 pb-2">
               {RETENTION_NOTICE}

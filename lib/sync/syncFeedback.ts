@@ -3,7 +3,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { WriteOutcome } from '@/lib/sync/writeQueue';
-import { isAutomaticWrite, type Write, type WriteKind } from '@/lib/sync/writes';
+import { isAuthoringWrite, isAutomaticWrite, type Write, type WriteKind } from '@/lib/sync/writes';
 import { showToast } from '@/lib/toast';
 
 const REFUSAL_MESSAGES: Record<WriteKind, string | null> = {
@@ -22,7 +22,8 @@ const REFUSAL_MESSAGES: Record<WriteKind, string | null> = {
   recordRead: null,
 };
 
-function getAffectedQueryKeys({ kind, workId }: Write): QueryKey[] {
+/** The queries that screens lay a pending write over. */
+function getOverlaidQueryKeys({ kind, workId }: Write): QueryKey[] {
   switch (kind) {
     case 'saveProgress':
     case 'recordRead':
@@ -31,16 +32,18 @@ function getAffectedQueryKeys({ kind, workId }: Write): QueryKey[] {
       return [queryKeys.library(), queryKeys.work(workId)];
     case 'fileClaim':
       return [queryKeys.claims()];
-    case 'createWork':
-      return [];
     default:
-      return [queryKeys.trash(), ...getPublicQueryKeys(workId)];
+      return [queryKeys.trash()];
   }
 }
 
-/** The queries that show a work as readers see it. */
-export function getPublicQueryKeys(workId: string): QueryKey[] {
-  return [queryKeys.work(workId), queryKeys.publicationRecords(workId), queryKeys.author()];
+/** Refetches, in the background, the queries that show an author's work as readers see it. */
+export function invalidatePublicQueries(queryClient: QueryClient, workId: string) {
+  const workKeys = [queryKeys.work(workId), queryKeys.publicationRecords(workId)];
+  const listKeys = [queryKeys.author(), queryKeys.works(), queryKeys.search()];
+  for (const queryKey of [...workKeys, ...listKeys]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /** Resolves once the queries on screen show the write's result. */
@@ -49,10 +52,11 @@ export async function handleWriteOutcome(queryClient: QueryClient, { write, erro
   if (error && refusalMessage) {
     showToast(`${refusalMessage} ${getErrorMessage(error)}`, { tone: 'error' });
   }
+  if (isAuthoringWrite(write)) invalidatePublicQueries(queryClient, write.workId);
   // Progress is sent every few seconds while reading, too often to refetch for.
   const refetchType = write.kind === 'saveProgress' ? 'none' : 'active';
   await Promise.all(
-    getAffectedQueryKeys(write).map((queryKey) =>
+    getOverlaidQueryKeys(write).map((queryKey) =>
       queryClient.invalidateQueries({ queryKey, refetchType }),
     ),
   );

@@ -22,7 +22,8 @@ type ReadingWrite =
   | Queued<'recordRead', { chapterId: string; readAt: string }>
   | Queued<'setSaved', { isSaved: boolean }>
   | Queued<'setRating', { stars: number | null }>
-  | Queued<'fileClaim', { claim: ClaimRequest }>;
+  // A report about an author carries the author's id as `workId`, which only orders the queue.
+  | Queued<'fileClaim', { claim: ClaimRequest; subjectName: string }>;
 
 /** Every write is idempotent on the server, so one whose response was lost can be sent again. */
 export type Write = AuthoringWrite | ReadingWrite;

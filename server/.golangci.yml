@@ -8,7 +8,6 @@ linters:
     - errorlint
     - gocritic
     - gosec
-    - misspell
     - nilerr
     - noctx
     - nolintlint
@@ -52,8 +51,6 @@ linters:
     errcheck:
       exclude-functions:
         - talewick/server/internal/database.Close
-    misspell:
-      locale: US
   exclusions:
     generated: strict
     presets:

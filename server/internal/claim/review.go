@@ -83,12 +83,23 @@ func (h *Handler) GetModerationCase(ctx context.Context, request api.GetModerati
 	}
 
 	if claim.WorkID != nil {
+		if result.Metadata, err = loadMetadata(db, viewer, *claim.WorkID); err != nil {
+			return nil, err
+		}
 		result.Chapters, err = catalog.ListChapterSummaries(db, *claim.WorkID)
 	} else if claim.IsAboutAuthor {
 		err = selectAuthorWorks(db, viewer, claim).Select("id, title, cover_key, first_published_at").
 			Order("first_published_at DESC, id").Limit(maxAuthorWorks).Find(&result.AuthorWorks).Error
 	}
 	return result, err
+}
+
+func loadMetadata(db *gorm.DB, viewer access.Viewer, workID uuid.UUID) (*api.ClaimWorkMetadata, error) {
+	var work model.Work
+	if err := db.Scopes(access.UnderReview(viewer)).Take(&work, "id = ?", workID).Error; err != nil {
+		return nil, err
+	}
+	return &api.ClaimWorkMetadata{Summary: work.Summary, Language: work.Language, ContentRating: work.ContentRating, Warnings: work.Warnings}, nil
 }
 
 // GetModerationChapter returns the published copy of a chapter of the claim's work, whatever the work's visibility.

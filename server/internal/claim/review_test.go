@@ -89,6 +89,17 @@ func TestCaseShowsClaimantChaptersAndEarlierTakedowns(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{earlier.ID}, listIDs(moderationCase.EarlierTakedowns))
 }
 
+func TestCaseShowsMetadataOfTakenDownWork(t *testing.T) {
+	s := newScenario(t)
+	s.work, _ = s.CreatePublishedWork(s.author, testutil.AsMature, func(work *model.Work) { work.Warnings = []api.Warning{api.WarningViolence} })
+
+	metadata := s.getCase(s.takeDown()).Metadata
+
+	assert.Equal(t, &api.ClaimWorkMetadata{
+		Summary: s.work.Summary, Language: new(api.LanguageEn), ContentRating: new(api.ContentRatingMature), Warnings: []api.Warning{api.WarningViolence},
+	}, metadata)
+}
+
 func TestCaseOnAuthorListsPublishedWorksOnly(t *testing.T) {
 	s := newScenario(t)
 	s.CreateWork(s.author)

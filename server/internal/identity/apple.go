@@ -108,7 +108,7 @@ func (c *AppleClient) ExchangeCode(ctx context.Context, code string) ([]byte, er
 	if err != nil {
 		return nil, apperror.Unavailable(fmt.Errorf("exchange Apple authorization code: %w", err))
 	}
-	return c.cipher.Seal(nil, nil, []byte(refreshToken), nil), nil
+	return c.cipher.Seal(nil, nil, []byte(refreshToken), nil), nil //nolint:gosec // This cipher generates its own nonce.
 }
 
 // RevokeToken revokes a result of ExchangeCode. A token that is already invalid counts as revoked.

@@ -44,7 +44,7 @@ type Endpoints struct {
 
 // The providers' production endpoints.
 var (
-	GoogleEndpoints = Endpoints{ //nolint:gosec // URLs, not credentials.
+	GoogleEndpoints = Endpoints{
 		Issuer:    "https://accounts.google.com",
 		KeySetURL: "https://www.googleapis.com/oauth2/v3/certs",
 	}

@@ -39,6 +39,7 @@ type ApiMethod<Method extends HttpMethod> = <
 /** Each method resolves to the response's data and rejects with an `ApiError`. */
 export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> } & {
   baseUrl: string;
+  getToken(): string | null;
   getAuthHeaders(): Record<string, string>;
 };
 
@@ -124,6 +125,7 @@ export function createApiClient({
 
   return {
     baseUrl,
+    getToken: () => getToken?.() ?? null,
     getAuthHeaders,
     get: createMethod('get'),
     post: createMethod('post'),

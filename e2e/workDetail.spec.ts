@@ -9,7 +9,7 @@ import { signInByEmail } from './support/signIn';
 
 async function captureCover(app: App, workId: string, viewer: TestUser) {
   await app.open(`/work/${workId}`, viewer);
-  const cover = app.page.getByTestId('cover');
+  const cover = app.page.getByTestId('cover').filter({ visible: true });
   await expect(cover).toContainText('Crossing');
   return { html: await cover.innerHTML(), image: await cover.screenshot() };
 }

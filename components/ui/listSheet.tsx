@@ -29,7 +29,7 @@ export function ListSheet<Item>({
     <SheetFrame {...props}>
       <SheetLayout
         footer={footer}
-        renderScrollable={(contentContainerStyle) => (
+        renderScrollable={(contentContainerStyle, endSpacer) => (
           <BottomSheetFlatList
             data={data}
             renderItem={renderItem}
@@ -38,6 +38,7 @@ export function ListSheet<Item>({
             initialNumToRender={INITIAL_ROW_COUNT}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentContainerStyle}
+            ListFooterComponent={endSpacer}
             ListHeaderComponent={
               <>
                 <SheetHeading title={props.title} description={description} />

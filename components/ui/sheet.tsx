@@ -16,7 +16,7 @@ export function Sheet({ description, isTitleCentered, footer, children, ...props
     <SheetFrame {...props}>
       <SheetLayout
         footer={footer}
-        renderScrollable={(contentContainerStyle) => (
+        renderScrollable={(contentContainerStyle, endSpacer) => (
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentContainerStyle}
@@ -27,6 +27,7 @@ export function Sheet({ description, isTitleCentered, footer, children, ...props
               isTitleCentered={isTitleCentered}
             />
             {children}
+            {endSpacer}
           </BottomSheetScrollView>
         )}
       />

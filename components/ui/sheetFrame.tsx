@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { memo, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useContext, useEffect, useId, useRef, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -40,6 +40,8 @@ export type SheetFrameProps = {
 
 /** The behavior that every sheet shares. Screens use `Sheet` or `ListSheet`. */
 export function SheetFrame({ children, ...props }: SheetFrameProps) {
+  // The portal host renders open sheets as an array, so each needs a key of its own.
+  const sheetKey = useId();
   const isMounted = useDelayedUnmount(props.isOpen, ANIMATION.duration);
 
   // Runs before the portal mounts the content, so a field in the sheet can still take focus.
@@ -52,7 +54,7 @@ export function SheetFrame({ children, ...props }: SheetFrameProps) {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetOverlay {...props}>
+      <SheetOverlay key={sheetKey} {...props}>
         <SheetContent isOpen={props.isOpen}>{children}</SheetContent>
       </SheetOverlay>
     </Portal>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,8 @@ import { cn } from '@/lib/cn';
 import { SCREEN_PADDING } from '@/lib/theme/metrics';
 
 import { Text } from './text';
+
+const contentStyle = { paddingHorizontal: SCREEN_PADDING };
 
 export type SheetHeadingProps = { title?: string; description?: string; isTitleCentered?: boolean };
 
@@ -28,12 +30,12 @@ export function SheetHeading({ title, description, isTitleCentered = false }: Sh
 
 type SheetLayoutProps = {
   footer?: ReactNode;
-  renderScrollable: (contentContainerStyle: ViewStyle) => ReactNode;
+  renderScrollable: (contentContainerStyle: ViewStyle, endSpacer: ReactElement) => ReactNode;
 };
 
 /**
  * Fixes `footer` over the end of a scrollable. The sheet takes its height from the scrollable's
- * content, so that content is padded by the footer's height.
+ * content, so that content ends with a spacer of the footer's height.
  */
 export function SheetLayout({ footer, renderScrollable }: SheetLayoutProps) {
   const insets = useSafeAreaInsets();
@@ -42,10 +44,10 @@ export function SheetLayout({ footer, renderScrollable }: SheetLayoutProps) {
 
   return (
     <View className="flex-1">
-      {renderScrollable({
-        paddingHorizontal: SCREEN_PADDING,
-        paddingBottom: footer ? footerHeight : bottomPadding,
-      })}
+      {renderScrollable(
+        contentStyle,
+        <View style={{ height: footer ? footerHeight : bottomPadding }} />,
+      )}
       {footer ? (
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -1,9 +1,9 @@
 import { useFonts } from 'expo-font';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { AppProviders } from '@/components/navigation/appProviders';
 import { RootNavigator } from '@/components/navigation/rootNavigator';
-import type { RedirectState } from '@/hooks/session/useSessionRedirect';
+import { createRedirector } from '@/lib/session/routeAccess';
 import { fontAssets } from '@/lib/theme/fontAssets';
 
 export { ErrorBoundary } from '@/components/ui/errorBoundary';
@@ -13,12 +13,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const redirectStateRef = useRef<RedirectState>({});
+  // Kept above the navigator, which remounts when the account changes.
+  const [redirector] = useState(createRedirector);
   if (!areFontsLoaded && !fontError) return null;
 
   return (
     <AppProviders>
-      <RootNavigator redirectStateRef={redirectStateRef} />
+      <RootNavigator redirector={redirector} />
     </AppProviders>
   );
 }

@@ -18,11 +18,12 @@ async function signIn() {
 }
 
 it.each([
-  ['signed out', null, '/library', '/welcome'],
-  ['without a profile', 'onboarding', '/library', '/onboarding'],
-  ['signed in', buildUser(), '/', '/discover'],
-  ['signed in', buildUser(), '/welcome', '/discover'],
-] as const)('redirects a user who is %s', async (_name, user, path, expectedPath) => {
+  ['signed out', '/library', '/welcome', null],
+  ['signed out', '/settings', '/welcome', null],
+  ['without a profile', '/library', '/onboarding', 'onboarding'],
+  ['signed in', '/', '/discover', buildUser()],
+  ['signed in', '/welcome', '/discover', buildUser()],
+] as const)('redirects a user who is %s from %s to %s', async (_name, path, expectedPath, user) => {
   const { getPathname } = await renderRoute(path, { user });
 
   await waitFor(() => expect(getPathname()).toBe(expectedPath));

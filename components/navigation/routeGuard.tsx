@@ -1,0 +1,26 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+
+import { canOpenRoute, type Redirector, type StackRoute } from '@/lib/session/routeAccess';
+import { useSession } from '@/providers/sessionProvider';
+
+type RouteGuardProps = { route: StackRoute; redirector: Redirector; children: ReactNode };
+
+/** Renders a screen only for a session that may open it, and otherwise leaves it when focused. */
+export function RouteGuard({ route, redirector, children }: RouteGuardProps) {
+  const { status } = useSession();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+
+  const redirectIfClosed = useEffectEvent(() => {
+    const routes = redirector.resolveRoute(route, status);
+    if (routes) navigation.dispatch(CommonActions.reset({ routes }));
+  });
+
+  useEffect(() => {
+    if (isFocused) redirectIfClosed();
+  }, [isFocused, status]);
+
+  return canOpenRoute(route.name, status) ? children : null;
+}

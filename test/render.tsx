@@ -36,6 +36,8 @@ async function renderApp(routes: MockContextConfig, path: string, options: Rende
   const { api = createFakeApi(), user = buildUser(), isOnline = true } = options;
   const services = { ...createPlatformServices(FAKE_API_URL), ...options.services };
 
+  // The sync engine and animations update the app on real timers, outside any act() call.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   api.install();
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
     listener(buildNetworkState(isOnline));

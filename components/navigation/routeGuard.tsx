@@ -19,7 +19,10 @@ export function RouteGuard({ route, redirector, children }: RouteGuardProps) {
   });
 
   useEffect(() => {
-    if (isFocused) redirectIfClosed();
+    if (!isFocused) return;
+    // A navigator's mount effect runs after its screens' effects, and would overwrite the reset.
+    const timer = setTimeout(redirectIfClosed);
+    return () => clearTimeout(timer);
   }, [isFocused, status]);
 
   return canOpenRoute(route.name, status) ? children : null;

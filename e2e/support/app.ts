@@ -19,6 +19,19 @@ function prepareBrowser({ apiUrl, offlineKey }: { apiUrl: string; offlineKey: st
   Object.defineProperty(navigator, 'onLine', { get: () => !localStorage.getItem(offlineKey) });
 }
 
+/**
+ * Runs in the page. To reach a button in a sheet that is still rising, Playwright scrolls the
+ * sheet's clipping views, which no finger can do.
+ */
+function keepClippingViewsUnscrolled() {
+  function resetScroll({ target }: Event) {
+    if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  }
+  addEventListener('scroll', resetScroll, true);
+}
+
 /** One device with the app installed. */
 export class App {
   private isOffline = false;
@@ -29,6 +42,7 @@ export class App {
   static async install(page: Page): Promise<App> {
     const app = new App(page);
     await page.addInitScript(prepareBrowser, { apiUrl: API_URL, offlineKey: OFFLINE_KEY });
+    await page.addInitScript(keepClippingViewsUnscrolled);
     await page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
     await page.route(`${API_URL}/**`, (route) =>
       app.isOffline ? route.abort('internetdisconnected') : route.continue(),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -9,7 +10,6 @@ import { QueryProvider } from '@/providers/queryProvider';
 import { ReadingProvider } from '@/providers/readingProvider';
 import { SessionProvider, useSession } from '@/providers/sessionProvider';
 import { SyncProvider } from '@/providers/syncProvider';
-import { View } from 'react-native';
 
 type ProvidersProps = { children: ReactNode };
 

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { OwnClaimsScreen } from '@/components/claims/ownClaimsScreen';
+
+export default function OwnClaimsRoute() {
+  const { role } = useLocalSearchParams<{ role?: string }>();
+  return <OwnClaimsScreen initialRole={role === 'claimant' ? role : 'author'} />;
+}

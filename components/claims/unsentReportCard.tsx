@@ -1,0 +1,67 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirmSheet';
+import { Text } from '@/components/ui/text';
+import { useDiscardRefusedReport } from '@/hooks/claims/useUnsentReports';
+import { CLAIM_KIND_LABELS } from '@/lib/claims/labels';
+import type { UnsentReport } from '@/lib/claims/refusedReports';
+
+import { Detail } from './claimDetails';
+
+function DiscardButton({ claimId }: { claimId: string }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discardReport = useDiscardRefusedReport();
+  return (
+    <>
+      <Button
+        label="Discard"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Discard this report?"
+        message="What you wrote will be deleted from this device."
+        confirmLabel="Discard report"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          discardReport(claimId);
+        }}
+      />
+    </>
+  );
+}
+
+export function UnsentReportCard({ report }: { report: UnsentReport }) {
+  const { claim, subjectName, refusalMessage } = report;
+  return (
+    <Card className="mx-5 mb-3 gap-3 p-3.5">
+      <View className="gap-1">
+        <View className="flex-row items-center gap-3">
+          <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+            {subjectName}
+          </Text>
+          {refusalMessage ? (
+            <Badge label="Not sent" tone="danger" />
+          ) : (
+            <Badge label="Waiting" tone="warning" icon={Clock} />
+          )}
+        </View>
+        <Text variant="caption" color={refusalMessage ? 'danger' : 'textSecondary'}>
+          {refusalMessage ?? 'This report will be sent when Talewick is reachable.'}
+        </Text>
+      </View>
+      <Detail label={CLAIM_KIND_LABELS[claim.kind ?? 'copyright']} text={claim.description} />
+      {claim.originalSource ? <Detail label="Original source" text={claim.originalSource} /> : null}
+      {refusalMessage ? <DiscardButton claimId={claim.id} /> : null}
+    </Card>
+  );
+}

@@ -1,5 +1,10 @@
 import type { ComponentProps } from 'react';
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { Field } from '@/components/ui/field';
 

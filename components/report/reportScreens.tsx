@@ -33,7 +33,13 @@ function SubjectLoader<Data>({ title, query, children }: SubjectLoaderProps<Data
   );
 }
 
-export function WorkReportScreen({ workId, isCopyright }: { workId: string; isCopyright: boolean }) {
+export function WorkReportScreen({
+  workId,
+  isCopyright,
+}: {
+  workId: string;
+  isCopyright: boolean;
+}) {
   const query = useWork(workId);
   const title = isCopyright ? 'Report copyright' : 'Report story';
   const Form = isCopyright ? CopyrightReportForm : OtherReportForm;
@@ -67,7 +73,11 @@ export function AuthorReportScreen({ handle }: { handle: string }) {
           title={title}
           subject={{ type: 'author', id: author.id, name: author.displayName }}
           heading={
-            <SubjectRow title={author.displayName} details={[`@${author.handle}`]} author={author} />
+            <SubjectRow
+              title={author.displayName}
+              details={[`@${author.handle}`]}
+              author={author}
+            />
           }
         />
       )}

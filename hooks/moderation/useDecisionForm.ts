@@ -24,7 +24,11 @@ function useDecideClaim() {
       }),
     // Also after an error: a 409 means that the claim on screen is out of date.
     onSettled(_claim, _error, { claim, work }) {
-      const keys = [...getClaimQueryKeys(claim.id, work?.id), queryKeys.works(), queryKeys.search()];
+      const keys = [
+        ...getClaimQueryKeys(claim.id, work?.id),
+        queryKeys.works(),
+        queryKeys.search(),
+      ];
       void invalidateQueries(queryClient, keys);
     },
     meta: { isSilent: true },

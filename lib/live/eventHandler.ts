@@ -23,7 +23,12 @@ export type EventDependencies = {
 };
 
 /** Events hold ids only, so each one leads to requests for what it names. */
-export function createEventHandler({ api, queryClient, downloads, requestPull }: EventDependencies) {
+export function createEventHandler({
+  api,
+  queryClient,
+  downloads,
+  requestPull,
+}: EventDependencies) {
   // Each autosave comes back as an event, also to the device that made it.
   const refreshOwnWorks = debounce(
     () => {

@@ -1,0 +1,174 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildClaim } from '@/test/claims';
+import { createFakeApi, createProblem } from '@/test/fakeApi';
+import { getLatestSocket } from '@/test/fakeSocket';
+import { buildSampleWork } from '@/test/library';
+import { pressButton } from '@/test/press';
+import { renderRoute, setOnline } from '@/test/render';
+
+const DESCRIPTION = 'Chapters 2 and 3 are taken from my novella.';
+const work = buildSampleWork();
+
+/** Opens the form from My Claims, so that closing it shows the unsent reports. */
+async function openReport(query = `workId=${work.id}&kind=copyright`) {
+  const api = createFakeApi();
+  api.on('get', '/works/{id}', work);
+  api.on('get', '/me/claims', { items: [], nextPage: null });
+  api.on('post', '/claims', buildClaim('open'));
+  api.on('get', '/authors/{handle}', {
+    ...work.author,
+    bio: '',
+    isBlocked: false,
+    works: { items: [], nextPage: null },
+  });
+  const app = await renderRoute('/claims?role=claimant', { api });
+  await screen.findByText('You haven’t reported anything.');
+  act(() => router.push(`/report?${query}`));
+  await screen.findByRole('button', { name: 'Send report' });
+  return app;
+}
+
+function fillCopyrightForm(statementCount = 2) {
+  fireEvent.changeText(screen.getByLabelText('What was copied?'), DESCRIPTION);
+  fireEvent.changeText(screen.getByLabelText('Original source'), 'example.org/novella');
+  for (const checkbox of screen.getAllByRole('checkbox').slice(0, statementCount)) {
+    fireEvent.press(checkbox);
+  }
+}
+
+async function queueReportOffline() {
+  const app = await openReport();
+  await setOnline(false);
+  fillCopyrightForm();
+  await pressButton('Send report');
+  await screen.findByText('Waiting');
+  return app;
+}
+
+function refuseWith(code: Parameters<typeof createProblem>[0]) {
+  return () => {
+    throw createProblem(code);
+  };
+}
+
+describe('Report', () => {
+  it('files a copyright claim and closes', async () => {
+    const { api, getPathname } = await openReport();
+    fillCopyrightForm();
+
+    await pressButton('Send report');
+
+    await waitFor(() => expect(getPathname()).toBe('/claims'));
+    expect(api.getRequests('post', '/claims').map(({ body }) => body)).toEqual([
+      {
+        id: expect.any(String),
+        workId: work.id,
+        kind: 'copyright',
+        description: DESCRIPTION,
+        originalSource: 'example.org/novella',
+        statementsConfirmed: true,
+      },
+    ]);
+  });
+
+  it('requires both statements', async () => {
+    const { api } = await openReport();
+    fillCopyrightForm(1);
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Confirm this to send your report.')).toBeOnTheScreen();
+    expect(api.getRequests('post', '/claims')).toEqual([]);
+  });
+
+  it('requires a reason and a description for another report', async () => {
+    await openReport(`workId=${work.id}&kind=other`);
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+    expect(screen.getByText('Use at least 20 characters.')).toBeOnTheScreen();
+  });
+
+  it('reports an author by id', async () => {
+    const { api } = await openReport(`handle=${work.author.handle}`);
+    fireEvent.press(screen.getByRole('radio', { name: 'Spam' }));
+    fireEvent.changeText(screen.getByLabelText('What’s wrong?'), DESCRIPTION);
+
+    await pressButton('Send report');
+
+    await waitFor(() => expect(api.getRequests('post', '/claims')).toHaveLength(1));
+    const body = api.getRequests('post', '/claims')[0]?.body;
+    expect(body).toMatchObject({ authorId: work.author.id, kind: 'spam' });
+    expect(body).not.toHaveProperty('workId');
+  });
+
+  it('keeps the text when the server refuses', async () => {
+    const { api } = await openReport();
+    api.on('post', '/claims', refuseWith('claim_already_open'));
+    fillCopyrightForm();
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText(/already reported this/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
+  });
+
+  it('keeps the text when the work becomes unavailable', async () => {
+    const { api } = await openReport();
+    fillCopyrightForm();
+    api.on('get', '/works/{id}', refuseWith('not_found'));
+
+    act(() => getLatestSocket().deliverEvent({ type: 'work_unavailable', workId: work.id }));
+
+    await waitFor(() => expect(api.getRequests('get', '/works/{id}')).toHaveLength(2));
+    expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
+  });
+
+  it('asks before leaving with typed text', async () => {
+    const { getPathname } = await openReport();
+    fillCopyrightForm();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without reporting?')).toBeOnTheScreen();
+    expect(getPathname()).toBe('/report');
+  });
+
+  it('repeats a failed request from the queue under the same id', async () => {
+    const { api } = await openReport();
+    const handleRequest = jest.fn(() => buildClaim('open'));
+    api.on('post', '/claims', handleRequest.mockImplementationOnce(refuseWith('internal_error')));
+    fillCopyrightForm();
+
+    await pressButton('Send report');
+
+    await waitFor(() => expect(handleRequest).toHaveBeenCalledTimes(2));
+    const [first, second] = api.getRequests('post', '/claims');
+    expect(second?.body).toEqual(first?.body);
+  });
+
+  it('sends an offline report once after reconnecting', async () => {
+    const { api } = await queueReportOffline();
+
+    await setOnline(true);
+
+    await waitFor(() => expect(screen.queryByText('Waiting')).toBeNull());
+    expect(api.getRequests('post', '/claims')).toHaveLength(1);
+  });
+
+  it('keeps the text of a queued report that is refused, until it is discarded', async () => {
+    const { api } = await queueReportOffline();
+    api.on('post', '/claims', refuseWith('not_found'));
+
+    await setOnline(true);
+    await screen.findByText('Not sent');
+    expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
+    await pressButton('Discard');
+    await pressButton('Discard report');
+
+    expect(await screen.findByText('You haven’t reported anything.')).toBeOnTheScreen();
+  });
+});

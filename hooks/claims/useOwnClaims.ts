@@ -7,7 +7,7 @@ import {
 
 import { flattenPages, pagination } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
-import type { ClaimList, ClaimRole } from '@/lib/api/schema.gen';
+import type { Claim, ClaimList, ClaimRole } from '@/lib/api/schema.gen';
 import { useApi } from '@/providers/sessionProvider';
 
 const LIST_QUERY_KEY = [...queryKeys.claims(), 'list'];
@@ -30,7 +30,7 @@ export function useOwnClaims(role: ClaimRole) {
 export function useOwnClaim(claimId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<Claim>({
     queryKey: queryKeys.claim(claimId),
     queryFn: ({ signal }) => api.get('/claims/{id}', { params: { path: { id: claimId } }, signal }),
     placeholderData: () =>

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePendingWrites } from '@/hooks/sync/usePendingWrites';
 import { useWriteSettled } from '@/hooks/sync/useWriteSettled';
-import { showMutationError } from '@/lib/api/mutationError';
+import { showRefusalToast } from '@/lib/api/errorToast';
 import {
   listRefusedReports,
   removeRefusedReport,
@@ -46,6 +46,6 @@ export function useDiscardRefusedReport() {
   return useMutation({
     mutationFn: (claimId: string) => removeRefusedReport(storage, claimId),
     onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-    onError: showMutationError,
+    onError: showRefusalToast,
   }).mutate;
 }

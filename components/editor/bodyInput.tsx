@@ -14,7 +14,7 @@ import { getInputStyle } from './inputStyle';
 type BodyInputProps = {
   editor: BodyEditor;
   direction: TextDirection;
-  onFocusChange: (isFocused: boolean) => void;
+  onBlur: () => void;
   ref: Ref<NativeTextInput>;
 };
 
@@ -26,7 +26,7 @@ type BodyInputProps = {
 export const BodyInput = memo(function BodyInput({
   editor,
   direction,
-  onFocusChange,
+  onBlur,
   ref,
 }: BodyInputProps) {
   const { preferences } = useReaderPreferences();
@@ -55,8 +55,7 @@ export const BodyInput = memo(function BodyInput({
         : { defaultValue: rendered.text })}
       onChangeText={editor.handleTextChange}
       onSelectionChange={(event) => editor.handleSelectionChange(event.nativeEvent.selection)}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
+      onBlur={onBlur}
       autoComplete="off"
       disableFullscreenUI
       keyboardAppearance={preferences.theme === 'dark' ? 'dark' : 'light'}

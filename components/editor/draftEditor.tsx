@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -31,6 +32,7 @@ type DraftEditorProps = OpenChapter & { session: DraftSession };
 
 export function DraftEditor({ work, chapter, isInTrash, session }: DraftEditorProps) {
   const palette = useReaderPalette();
+  const isFocused = useIsFocused();
   const isTablet = useIsTablet();
   const [openSheet, setOpenSheet] = useState<EditorSheet | null>(null);
   const [previewText, setPreviewText] = useState<ChapterText | null>(null);
@@ -42,7 +44,7 @@ export function DraftEditor({ work, chapter, isInTrash, session }: DraftEditorPr
     setPreviewText(isPreviewing ? null : session.getText());
   }
 
-  useBackHandler(isPreviewing, togglePreview);
+  useBackHandler(isFocused && isPreviewing, togglePreview);
   useConflictListener(session, () => {
     // A sheet that replaced the keyboard mid-sentence would take the next tap as a choice.
     if (!KeyboardController.isVisible()) setOpenSheet((sheet) => sheet ?? 'conflict');

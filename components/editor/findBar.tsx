@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -27,7 +28,7 @@ export function FindBar({ editor, onFocusBody, onClose }: FindBarProps) {
     useFindReplace(editor);
   const [replacement, setReplacement] = useState('');
   const match = matches[matchIndex];
-  useBackHandler(true, onClose);
+  useBackHandler(useIsFocused(), onClose);
 
   function showMatch(step: -1 | 0 | 1) {
     selectMatch(step);

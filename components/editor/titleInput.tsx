@@ -11,11 +11,11 @@ import { getInputStyle } from './inputStyle';
 type TitleInputProps = {
   session: DraftSession;
   direction: TextDirection;
-  onBlur: () => void;
+  onFocusChange: (isFocused: boolean) => void;
   onSubmit: () => void;
 };
 
-export function TitleInput({ session, direction, onBlur, onSubmit }: TitleInputProps) {
+export function TitleInput({ session, direction, onFocusChange, onSubmit }: TitleInputProps) {
   const palette = useReaderPalette();
   const [title, setTitle] = useState(() => session.getText().title);
 
@@ -30,7 +30,8 @@ export function TitleInput({ session, direction, onBlur, onSubmit }: TitleInputP
       placeholder="Chapter title"
       value={title}
       onChangeText={handleTextChange}
-      onBlur={onBlur}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
       onSubmitEditing={onSubmit}
       returnKeyType="next"
       submitBehavior="submit"

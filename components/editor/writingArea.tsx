@@ -34,24 +34,21 @@ export function WritingArea({ session, direction, summary, footer }: WritingArea
   const editor = useBodyEditor(session);
   const loadCount = useDraftState(session, (state) => state.loadCount);
   const bodyRef = useRef<TextInput>(null);
-  const [isBodyFocused, setIsBodyFocused] = useState(false);
+  const [isTitleFocused, setIsTitleFocused] = useState(false);
   const [isFinding, setIsFinding] = useState(false);
 
   const isKeyboardVisible = keyboardHeight > 0;
   const isShort = isKeyboardVisible && windowHeight - keyboardHeight < MIN_FULL_LAYOUT_HEIGHT;
-  const isBodyOnly = isShort && (isBodyFocused || isFinding);
+  const isBodyOnly = isShort && !isTitleFocused;
   const focusBody = () => bodyRef.current?.focus();
 
   // A failed save shows in the session's status, and the session retries it.
   const saveNow = useCallback(() => void session.save().catch(() => {}), [session]);
 
-  const handleBodyFocusChange = useCallback(
-    (isFocused: boolean) => {
-      setIsBodyFocused(isFocused);
-      if (!isFocused) saveNow();
-    },
-    [saveNow],
-  );
+  function handleTitleFocusChange(isFocused: boolean) {
+    setIsTitleFocused(isFocused);
+    if (!isFocused) saveNow();
+  }
 
   function openFindBar() {
     editor.flushSnapshot();
@@ -67,17 +64,12 @@ export function WritingArea({ session, direction, summary, footer }: WritingArea
             key={loadCount}
             session={session}
             direction={direction}
-            onBlur={saveNow}
+            onFocusChange={handleTitleFocusChange}
             onSubmit={focusBody}
           />
         </View>
       )}
-      <BodyInput
-        ref={bodyRef}
-        editor={editor}
-        direction={direction}
-        onFocusChange={handleBodyFocusChange}
-      />
+      <BodyInput ref={bodyRef} editor={editor} direction={direction} onBlur={saveNow} />
       {!isBodyOnly && !isFinding && footer}
       <View
         style={{

@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/badge';
 import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/listRow';
 import { ListSkeleton } from '@/components/ui/listSkeleton';
+import { getPagedListProps } from '@/components/ui/pagedListProps';
 import { QueryView } from '@/components/ui/queryView';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
@@ -49,8 +50,7 @@ export function VersionHistoryScreen({ workId, chapterId }: { workId: string; ch
               keyExtractor={({ id }) => id}
               renderItem={renderVersion}
               onRefresh={query.refetch}
-              onLoadMore={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-              isLoadingMore={query.isFetchingNextPage}
+              {...getPagedListProps(query)}
             />
           )
         }

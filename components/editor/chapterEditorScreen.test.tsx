@@ -1,0 +1,167 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { MAX_CHAPTER_BODY_LENGTH } from '@/lib/text/limits';
+import {
+  createServedWork,
+  getBodyInput,
+  openEditor,
+  OPENING,
+  typeBody,
+} from '@/test/editorFixtures';
+import { pressButton } from '@/test/press';
+import { renderRoute, setOnline } from '@/test/render';
+
+function selectBodyRange(start: number, end: number) {
+  fireEvent(getBodyInput(), 'selectionChange', { nativeEvent: { selection: { start, end } } });
+}
+
+describe('saving', () => {
+  it('pushes the typed title and text without a manual save', async () => {
+    const served = createServedWork();
+    await openEditor(served);
+
+    fireEvent.changeText(screen.getByLabelText('Chapter title'), 'Ebb');
+    typeBody('It rained.');
+
+    await waitFor(() => expect(served.chapter).toMatchObject({ title: 'Ebb', body: 'It rained.' }));
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  });
+
+  it('shows Saved locally and the new word count while offline', async () => {
+    const served = createServedWork();
+    await openEditor(served);
+    served.api.setReachable(false);
+    await setOnline(false);
+
+    typeBody('It rained.');
+
+    expect(await screen.findByText('Saved locally')).toBeOnTheScreen();
+    expect(screen.getByText('Chapter 1 · 2 words')).toBeOnTheScreen();
+  });
+
+  it('warns when the device write fails', async () => {
+    await openEditor(createServedWork());
+    typeBody('It rained.');
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+
+    fireEvent(getBodyInput(), 'blur');
+
+    expect(await screen.findByText(/latest changes aren’t saved/)).toBeOnTheScreen();
+  });
+
+  it('names the limit and keeps the text when the chapter is too long', async () => {
+    const body = '雾'.repeat(MAX_CHAPTER_BODY_LENGTH + 1);
+    await openEditor(createServedWork());
+
+    typeBody(body);
+
+    expect(await screen.findByText(/up to 500,000 characters/)).toBeOnTheScreen();
+    expect(screen.getByText('Chapter 1 · 500,001 words')).toBeOnTheScreen();
+  });
+
+  it('refuses a chapter that the work does not have', async () => {
+    const { api, workId } = createServedWork();
+
+    await renderRoute(`/write/${workId}/chapter/unknown`, { api });
+
+    expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
+  });
+});
+
+describe('the body input', () => {
+  it('receives a toolbar edit as its value and selection', async () => {
+    await openEditor(createServedWork());
+    selectBodyRange(4, 8);
+
+    await pressButton('Italic');
+
+    expect(getBodyInput().props).toMatchObject({
+      value: 'The *tide* went out.',
+      selection: { start: 4, end: 10 },
+    });
+  });
+
+  it('is uncontrolled again once the author types', async () => {
+    await openEditor(createServedWork());
+    await pressButton('Scene break');
+
+    typeBody(`${OPENING}\n\n* * *\n\nD`);
+
+    expect(getBodyInput().props.value).toBeUndefined();
+    expect(getBodyInput().props.selection).toBeUndefined();
+  });
+
+  it('returns to the opening text on Undo', async () => {
+    await openEditor(createServedWork());
+    typeBody('It rained.');
+
+    await pressButton('Undo');
+
+    expect(getBodyInput().props.value).toBe(OPENING);
+  });
+
+  it('carries the typed text when the text settings change', async () => {
+    await openEditor(createServedWork());
+    typeBody('It rained.');
+    await pressButton('Chapter options');
+    await pressButton('Text and theme');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Sepia' }));
+
+    await waitFor(() => expect(getBodyInput()).toHaveStyle({ color: '#43342A' }));
+    expect(getBodyInput().props.defaultValue).toBe('It rained.');
+  });
+
+  it('runs right to left for an Arabic work', async () => {
+    await openEditor(createServedWork({ language: 'ar' }));
+
+    expect(getBodyInput()).toHaveStyle({ writingDirection: 'rtl', textAlign: 'right' });
+  });
+});
+
+describe('find and replace', () => {
+  async function findAndEnterReplacement(query: string, replacement: string) {
+    await openEditor(createServedWork({ chapters: [{ body: 'Ash fell on ash.' }] }));
+    await pressButton('Find and replace');
+    fireEvent.changeText(screen.getByLabelText('Find'), query);
+    fireEvent.changeText(screen.getByLabelText('Replace with'), replacement);
+    await screen.findByText('1 of 2');
+  }
+
+  it('selects the last match when stepping back from the first', async () => {
+    await findAndEnterReplacement('ash', '');
+
+    await pressButton('Previous match');
+
+    expect(getBodyInput().props.selection).toEqual({ start: 12, end: 15 });
+  });
+
+  it('moves past a replacement that contains the query', async () => {
+    await findAndEnterReplacement('ash', 'ashes');
+
+    await pressButton('Replace');
+    await pressButton('Replace');
+
+    expect(getBodyInput().props.value).toBe('ashes fell on ashes.');
+  });
+
+  it('undoes Replace all in one step', async () => {
+    await findAndEnterReplacement('ash', 'snow');
+    await pressButton('Replace all');
+    expect(getBodyInput().props.value).toBe('snow fell on snow.');
+
+    await pressButton('Undo');
+
+    expect(getBodyInput().props.value).toBe('Ash fell on ash.');
+  });
+});
+
+it('previews unsaved text through the reader’s renderer', async () => {
+  await openEditor(createServedWork());
+  typeBody('She *ran*.');
+
+  await pressButton('Preview');
+
+  expect(await screen.findByText('She ran.')).toBeOnTheScreen();
+});

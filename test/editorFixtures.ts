@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeAuthoringServer, type FakeAuthoringServer } from './fakeAuthoringServer';
+import { renderRoute } from './render';
+
+export type WorkOptions = NonNullable<Parameters<FakeAuthoringServer['addWork']>[0]>;
+
+export const OPENING = 'The tide went out.';
+
+/** Serves one published work. `chapter` is the server's own, live copy of its first chapter. */
+export function createServedWork({ chapters = [{}], ...fields }: WorkOptions = {}) {
+  const server = createFakeAuthoringServer();
+  const { workId, chapterId, chapterIds } = server.addWork({
+    visibility: 'published',
+    ...fields,
+    chapters: chapters.map((chapter) => ({ title: 'Low Water', body: OPENING, ...chapter })),
+  });
+  return {
+    api: server.api,
+    workId,
+    chapterIds,
+    chapter: server.getChapter(chapterId),
+    editorPath: `/write/${workId}/chapter/${chapterId}`,
+    describeWork: () => ({ ...server.getWork(workId), chapters: server.listChapters(workId) }),
+  };
+}
+
+export type ServedWork = ReturnType<typeof createServedWork>;
+
+export async function openEditor({ api, editorPath }: ServedWork) {
+  const app = await renderRoute(editorPath, { api });
+  await screen.findByLabelText('Chapter text');
+  return app;
+}
+
+export function getBodyInput() {
+  return screen.getByLabelText('Chapter text', { includeHiddenElements: true });
+}
+
+export function typeBody(text: string) {
+  fireEvent.changeText(getBodyInput(), text);
+}

@@ -32,7 +32,7 @@ async function pickFile(
     shareFile: jest.fn(),
   };
   const app = await renderRoute(path, { api, services: { files } });
-  await waitFor(() => expect(api.getRequests('get', '/me/works/{id}/chapters')).not.toEqual([]));
+  await waitFor(() => expect(api.getRequests('get', '/me/chapters/{id}')).not.toEqual([]));
   await pressButton('Choose a file');
   return app;
 }

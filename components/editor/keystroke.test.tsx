@@ -22,19 +22,14 @@ async function startTyping() {
     { api },
   );
   await screen.findByLabelText('Chapter text');
-  // Frozen time keeps the autosave from firing between keystrokes on a slow machine.
-  jest.useFakeTimers();
   typeBody(`${BODY}A`);
   return onRender;
 }
 
+/** Synchronous, so no autosave can run between the keystrokes, however slow the machine. */
 function typeCharacters(characterCount: number) {
   for (let count = 1; count <= characterCount; count += 1) typeBody(BODY + 'a'.repeat(count));
 }
-
-afterEach(() => {
-  jest.useRealTimers();
-});
 
 describe('a keystroke', () => {
   it('re-renders no component', async () => {

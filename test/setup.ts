@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { installFakeSocket } from './fakeSocket';
+
 // Generous, so that a busy machine slows a test down rather than failing it.
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -14,3 +16,4 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 });
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(installFakeSocket);

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ClaimNotices } from '@/components/claims/claimNotices';
 import { OverlayHost } from '@/components/ui/overlayHost';
 import { colors } from '@/lib/theme/colors';
 import { useDeviceStateTracking } from '@/providers/connectivity';
+import { LiveUpdatesProvider } from '@/providers/liveUpdatesProvider';
 import { QueryProvider } from '@/providers/queryProvider';
 import { ReadingProvider } from '@/providers/readingProvider';
 import { SessionProvider, useSession } from '@/providers/sessionProvider';
@@ -21,7 +23,10 @@ function AccountProviders({ children }: ProvidersProps) {
       <QueryProvider>
         <SyncProvider>
           <ReadingProvider>
-            <OverlayHost>{children}</OverlayHost>
+            <LiveUpdatesProvider>
+              {user && <ClaimNotices />}
+              <OverlayHost>{children}</OverlayHost>
+            </LiveUpdatesProvider>
           </ReadingProvider>
         </SyncProvider>
       </QueryProvider>

@@ -13,10 +13,11 @@ import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/listRow';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
-import { useAppealableClaimCount } from '@/hooks/account/useAppealableClaimCount';
+import { useOwnClaims } from '@/hooks/claims/useOwnClaims';
 import { useContentFilters } from '@/hooks/discovery/useContentFilters';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { hasActiveSubscription } from '@/lib/account/subscription';
+import { canAppeal } from '@/lib/claims/appeal';
 import { describeContentFilters } from '@/lib/discovery/contentFilters';
 import type { DownloadedWork } from '@/lib/downloads/chapterStorage';
 import { formatLongDate } from '@/lib/format/dates';
@@ -37,7 +38,7 @@ export function SettingsScreen() {
   const user = useCurrentUser();
   const { data: contentFilters } = useContentFilters();
   const downloads = useDownloads();
-  const appealableCount = useAppealableClaimCount();
+  const appealableCount = useOwnClaims('author').data?.filter(canAppeal).length ?? 0;
 
   return (
     <Screen header={<Header title="Settings" />}>

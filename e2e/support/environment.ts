@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference: the headless shell needs the least processor time. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
@@ -18,10 +24,10 @@ export const DATABASE_URL =
 
 export function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-    .find((candidate) => existsSync(candidate));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  ).find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
   return executablePath;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Language } from '@/lib/api/schema.gen';
-import { countCodePoints, removeInvalidCharacters } from '@/lib/text/unicode';
+import { createTextSchema } from '@/lib/text/textSchema';
 
 import { formatCalendarDate } from './age';
 
@@ -11,14 +11,6 @@ const EARLIEST_BIRTH_DATE = '1900-01-01';
 
 export const HANDLE_PATTERN = /^[a-z0-9_]{3,30}$/;
 export const HANDLE_HINT = '3–30 letters, numbers or underscores';
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .overwrite(removeInvalidCharacters)
-    .trim()
-    .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
-}
 
 const nameFields = {
   displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1, 'Enter the name readers will see.'),

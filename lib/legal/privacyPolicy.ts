@@ -19,7 +19,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'Other users see your display name, handle, bio and published stories. They never see your email address, date of birth, Library or drafts.',
         'Authors see totals of reads, saves and ratings, but not who they came from.',
-        'When you report a story, moderators and its author can read your report. Moderators can read the published text and publication history of a reported story.',
+        'When you report a story, moderators and its author can read your report, and moderators see your name and handle. Moderators can read the published text and publication history of a reported story.',
       ],
     },
     {

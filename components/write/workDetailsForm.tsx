@@ -3,13 +3,17 @@ import { View } from 'react-native';
 import { Field } from '@/components/ui/field';
 import { CoverField } from '@/components/write/coverField';
 import { WorkChoices } from '@/components/write/workChoices';
+import { WorkNotice } from '@/components/write/workNotice';
 import type { WorkForm } from '@/hooks/authoring/useWorkForm';
 import { MAX_WORK_SUMMARY_LENGTH } from '@/lib/authoring/workValidation';
 import type { LocalWork } from '@/lib/sync/types';
 
+// The text fields come first and stay short, so the keyboard of a small phone covers neither.
+const summaryStyle = { maxHeight: 130 };
+
 export function WorkDetailsForm({ work, form }: { work: LocalWork; form: WorkForm }) {
   return (
-    <View className="gap-3.5">
+    <View className="gap-3.5 px-5 pb-2">
       <View className="flex-row gap-4">
         <CoverField work={work} onRemove={() => form.saveChoice({ coverKey: '' })} />
         <View className="flex-1 gap-2.5">
@@ -30,6 +34,7 @@ export function WorkDetailsForm({ work, form }: { work: LocalWork; form: WorkFor
             placeholder="What is it about?"
             isLabelHidden
             multiline
+            style={summaryStyle}
             characterLimit={MAX_WORK_SUMMARY_LENGTH}
             value={form.values.summary}
             error={form.errors.summary}
@@ -38,6 +43,7 @@ export function WorkDetailsForm({ work, form }: { work: LocalWork; form: WorkFor
           />
         </View>
       </View>
+      <WorkNotice work={work} />
       <WorkChoices form={form} />
     </View>
   );

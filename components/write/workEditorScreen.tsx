@@ -14,7 +14,6 @@ import { LocalWorkView } from '@/components/write/localWorkView';
 import { PublishSheet } from '@/components/write/publishSheet';
 import { WorkDetailsForm } from '@/components/write/workDetailsForm';
 import { WorkMenu } from '@/components/write/workMenu';
-import { WorkNotice } from '@/components/write/workNotice';
 import { useWorkForm } from '@/hooks/authoring/useWorkForm';
 import { showFailure } from '@/lib/authoring/showFailure';
 import type { LocalChapter, LocalWork } from '@/lib/sync/types';
@@ -81,12 +80,7 @@ function WorkEditor({ work }: { work: LocalWork }) {
         ref={listRef}
         work={work}
         onSelectChapter={(chapterId) => openScreen(`/write/${work.id}/chapter/${chapterId}`)}
-        header={
-          <View className="gap-3.5 px-5 pb-2">
-            <WorkNotice work={work} />
-            <WorkDetailsForm work={work} form={form} />
-          </View>
-        }
+        header={<WorkDetailsForm work={work} form={form} />}
       />
       <PublishSheet
         key={publishSheet.openCount}

@@ -30,8 +30,9 @@ export function useWorkForm(work: LocalWork) {
   async function storeTypedTexts() {
     const changes: WorkPatch = {};
     for (const field of TEXT_FIELDS) {
+      if (!(field in typedTexts) || saveErrors[field]) continue;
       const text = removeInvalidCharacters(values[field]).trim();
-      if (!saveErrors[field] && text !== work[field]) changes[field] = text;
+      if (text !== work[field]) changes[field] = text;
     }
     if (Object.keys(changes).length > 0) await works.updateWork(work.id, changes);
 

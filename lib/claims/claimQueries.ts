@@ -1,7 +1,15 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from '@/lib/api/queryKeys';
-import { getPublicQueryKeys } from '@/lib/sync/syncFeedback';
+
+function getWorkQueryKeys(workId: string): QueryKey[] {
+  return [
+    queryKeys.work(workId),
+    queryKeys.publicationRecords(workId),
+    queryKeys.author(),
+    queryKeys.library(),
+  ];
+}
 
 /** The queries that a change of the claim's state can outdate. */
 export function getClaimQueryKeys(claimId?: string, workId?: string | null): QueryKey[] {
@@ -11,6 +19,6 @@ export function getClaimQueryKeys(claimId?: string, workId?: string | null): Que
     queryKeys.moderationQueue(),
     // Every case of the same author lists the claim among its earlier takedowns.
     queryKeys.moderationClaim(),
-    ...(workId ? [...getPublicQueryKeys(workId), queryKeys.library()] : []),
+    ...(workId ? getWorkQueryKeys(workId) : []),
   ];
 }

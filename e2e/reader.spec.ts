@@ -8,6 +8,7 @@ import {
   pressReaderControl,
   scrollToParagraph,
 } from './support/reader';
+import { signInByEmail } from './support/signIn';
 
 test('sepia, 20 pt and serif are kept when the reader is reopened', async ({ app, page }) => {
   const { reader, work } = await createSerial(1);
@@ -60,6 +61,15 @@ test('read aloud starts at the top paragraph and scrolls with the speech', async
 
   await expect(page.getByTestId('spoken-paragraph')).toHaveText(/^1\.11 /);
   await expectTopParagraph(page, '1.11');
+});
+
+test('a link to a chapter opens it after signing in', async ({ app, page }) => {
+  const { reader, work } = await createSerial(2);
+  await app.open(getChapterPath(work, 2));
+
+  await signInByEmail(page, reader.email);
+
+  await expectTopParagraph(page, '2.0');
 });
 
 test('a link to a Mature chapter is refused for a 17-year-old', async ({ app, page, backend }) => {

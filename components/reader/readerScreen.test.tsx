@@ -6,10 +6,14 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { WorkDetail } from '@/lib/api/schema.gen';
 import { readerThemes } from '@/lib/theme/readerThemes';
 import { createFakeApi, createProblem } from '@/test/fakeApi';
+import { pressButton } from '@/test/press';
 import { renderRoute, setOnline } from '@/test/render';
 import { buildNumberedBody, serveSerial } from '@/test/serials';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+/** An open sheet hides the text behind it from screen readers, and so from queries. */
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function createSerial(overrides: Partial<WorkDetail> = {}) {
   const api = createFakeApi();
@@ -22,9 +26,6 @@ async function openChapter(chapterNumber: number, { api, serial } = createSerial
   await screen.findAllByTestId('paragraph');
   return { api, serial };
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('Reader text', () => {
   it('mounts only the paragraphs near the viewport', async () => {
@@ -87,7 +88,8 @@ describe('Chapter drawer', () => {
       ]),
     );
 
-    expect(await screen.findByRole('button', { name: /^Part 2, Reading now/ })).toBeOnTheScreen();
+    // The drawer exposes its content through animated props, which Jest does not apply.
+    expect(await screen.findByLabelText(/^Part 2, Reading now/, INCLUDE_HIDDEN)).toBeOnTheScreen();
   });
 });
 
@@ -98,10 +100,12 @@ describe('Reader settings', () => {
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Sepia' }));
 
-    expect(screen.getByTestId('reader-page')).toHaveStyle({
+    expect(screen.getByTestId('reader-page', INCLUDE_HIDDEN)).toHaveStyle({
       backgroundColor: readerThemes.sepia.page,
     });
-    expect(screen.getAllByTestId('paragraph')[0]).toHaveStyle({ color: readerThemes.sepia.text });
+    expect(screen.getAllByTestId('paragraph', INCLUDE_HIDDEN)[0]).toHaveStyle({
+      color: readerThemes.sepia.text,
+    });
   });
 
   it.each([
@@ -111,9 +115,12 @@ describe('Reader settings', () => {
     await openChapter(1);
     await pressButton('Reading settings');
 
-    for (let count = 0; count < 6; count += 1) await pressButton(button);
+    const stepButton = await screen.findByRole('button', { name: button });
+    for (let count = 0; count < 6; count += 1) fireEvent.press(stepButton);
 
-    expect(screen.getAllByTestId('paragraph')[0]).toHaveStyle({ fontSize: expectedSize });
+    expect(screen.getAllByTestId('paragraph', INCLUDE_HIDDEN)[0]).toHaveStyle({
+      fontSize: expectedSize,
+    });
   });
 });
 
@@ -152,6 +159,32 @@ describe('Reader progress', () => {
         { body: { chapterId: serial.getChapter(3).id } },
       ]),
     );
+  });
+});
+
+describe('Progress from another device', () => {
+  /** The work is refetched after its read event, which is when the newer progress arrives. */
+  async function openBeforeNewerProgress(chapterNumber: number, offsetPct: number) {
+    const fixture = createSerial();
+    fixture.serial.saveProgress(2, 40);
+    fixture.api.on('post', '/read-events', () =>
+      fixture.serial.saveProgress(chapterNumber, offsetPct),
+    );
+    await openChapter(2, fixture);
+  }
+
+  it('moves to a newer position in the open chapter', async () => {
+    await openBeforeNewerProgress(2, 70);
+
+    expect(await screen.findByText('2 of 3 · 70%')).toBeOnTheScreen();
+  });
+
+  it('offers a newer position in another chapter', async () => {
+    await openBeforeNewerProgress(3, 25);
+
+    fireEvent.press(await screen.findByText('Go there'));
+
+    expect(await screen.findByText('3 of 3 · 25%')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,3 @@
-import debounce from 'lodash.debounce';
-
 import { CHAPTER_START, type ParagraphPosition } from '@/lib/reading/position';
 
 /** The part of FlashList's handle that the anchor uses. */
@@ -16,7 +14,8 @@ export type ScrollMetrics = { offset: number; maxOffset: number };
 export type ScrollListener = (position: ParagraphPosition, isAtEnd: boolean) => void;
 
 /** The layout counts as stable once the pinned offset has not changed for this long. */
-export const LAYOUT_SETTLE_MS = 250;
+export const LAYOUT_SETTLE_MS = 300;
+const SETTLE_STEP_COUNT = 3;
 const PIXEL_TOLERANCE = 2;
 const END_THRESHOLD = 80;
 
@@ -50,11 +49,18 @@ export function createScrollAnchor(initialPosition: ParagraphPosition) {
   let isPinned = position.index > 0 || position.fraction > 0;
   let pinnedOffset: number | null = null;
   let listWidth: number | null = null;
+  let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const scheduleRelease = debounce(() => {
-    if (pinnedOffset !== null) list?.scrollToOffset({ offset: pinnedOffset, animated: false });
-    isPinned = false;
-  }, LAYOUT_SETTLE_MS);
+  // One timer is not enough: after a blocked JavaScript thread it fires before the list's own
+  // deferred scroll to `initialScrollIndex`, which would then count as the user's.
+  function scheduleRelease(remainingStepCount = SETTLE_STEP_COUNT) {
+    clearTimeout(releaseTimer);
+    releaseTimer = setTimeout(() => {
+      if (remainingStepCount === 1) return releasePin();
+      scheduleRelease(remainingStepCount - 1);
+      alignList();
+    }, LAYOUT_SETTLE_MS / SETTLE_STEP_COUNT);
+  }
 
   function alignList() {
     const offset = list && getScrollOffset(list, position);
@@ -72,7 +78,7 @@ export function createScrollAnchor(initialPosition: ParagraphPosition) {
   }
 
   function releasePin() {
-    scheduleRelease.cancel();
+    clearTimeout(releaseTimer);
     isPinned = false;
   }
 

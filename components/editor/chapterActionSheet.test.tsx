@@ -7,8 +7,7 @@ import { pressButton } from '@/test/press';
 const PUBLISHED = { published: true, publishedRevision: 1 };
 const SCHEDULED_AT = '2099-01-04T09:00:00Z';
 
-const getToggle = () =>
-  screen.getByLabelText('Publish chapter', { includeHiddenElements: true });
+const getToggle = () => screen.getByLabelText('Publish chapter', { includeHiddenElements: true });
 
 describe('publishing from the editor', () => {
   it('asks before publishing', async () => {

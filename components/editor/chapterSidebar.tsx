@@ -25,7 +25,7 @@ export function ChapterSidebar({ work, selectedChapterId }: ChapterSidebarProps)
         paddingLeft: insets.left,
       }}
     >
-      <View className="min-h-[52px] flex-row items-center gap-1 pl-1.5 pr-4">
+      <View className="min-h-[72px] flex-row items-center gap-1 pl-1.5 pr-4">
         <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
         {work && (
           <Text variant="heading" numberOfLines={1} className="flex-1">

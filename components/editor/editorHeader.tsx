@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/iconButton';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import { useIsTablet } from '@/hooks/ui/useIsTablet';
+import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/navigation';
 
 /** On a tablet the chapter list beside the editor has the back button. */
@@ -12,7 +13,12 @@ export function EditorHeader({ children }: { children?: ReactNode }) {
   const palette = useReaderPalette();
   const isTablet = useIsTablet();
   return (
-    <View className="min-h-[52px] flex-row items-center px-1.5">
+    <View
+      className={cn(
+        'flex-row items-center',
+        isTablet ? 'min-h-[72px] px-3' : 'min-h-[52px] px-1.5',
+      )}
+    >
       {!isTablet && (
         <IconButton icon={ArrowLeft} label="Back" tint={palette.text} onPress={goBack} />
       )}

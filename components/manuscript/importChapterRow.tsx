@@ -44,7 +44,7 @@ export function ImportChapterRow({ chapter, shouldJoinLines, onPress }: ImportCh
           {details.join(' · ')}
         </Text>
         {isIncluded(chapter) && section.body !== '' && (
-          <Text color="textSecondary" numberOfLines={2} style={{ fontFamily: fonts.serif.regular }}>
+          <Text color="textSecondary" numberOfLines={3} style={{ fontFamily: fonts.serif.regular }}>
             {buildExcerpt(section.body, shouldJoinLines)}
           </Text>
         )}

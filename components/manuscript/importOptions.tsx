@@ -67,9 +67,7 @@ export function ImportOptions({
           </View>
         )}
       </Card>
-      {encodingOption && (
-        <FieldMessage hint="If the letters below look wrong, choose another encoding." />
-      )}
+      {encodingOption && <FieldMessage hint="Letters look wrong? Try another encoding." />}
       <OptionSheet
         isOpen={isChoosingEncoding}
         onClose={() => setIsChoosingEncoding(false)}

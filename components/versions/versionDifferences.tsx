@@ -28,11 +28,11 @@ const legend = (
   <Text variant="caption" color="textSecondary" className="px-5 py-4">
     Restoring brings back{' '}
     <Text variant="caption" style={changeStyles.added}>
-      green words
+      these
     </Text>{' '}
     and removes{' '}
     <Text variant="caption" style={changeStyles.removed}>
-      struck words
+      these
     </Text>
     .
   </Text>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { BodyEditor } from '@/lib/editor/bodyEditor';
@@ -14,8 +14,7 @@ export function useFindReplace(editor: BodyEditor) {
   const [query, setQuery] = useState<FindQuery>({ text: '', isCaseSensitive: false });
   const [searchOffset, setSearchOffset] = useState(0);
   const text = useStore(editor.store, (state) => state.snapshotText);
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => findMatches(text, deferredQuery), [text, deferredQuery]);
+  const matches = useMemo(() => findMatches(text, query), [text, query]);
   const matchIndex = findMatchIndexFrom(matches, searchOffset);
 
   // `matches` lags behind typing, so each action searches the editor's current text again.

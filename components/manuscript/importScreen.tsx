@@ -2,22 +2,22 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
 
 import { Header } from '@/components/ui/header';
+import { ListSkeleton } from '@/components/ui/listSkeleton';
 import { OfflineState } from '@/components/ui/queryStates';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/stateView';
-import { useLocalWork } from '@/hooks/authoring/useLocalWork';
+import { LocalWorkView } from '@/components/write/localWorkView';
 import { useManuscriptPreview } from '@/hooks/manuscript/useManuscriptPreview';
 import { getImportErrorMessage } from '@/lib/manuscript/importErrors';
+import type { LocalWork } from '@/lib/sync/types';
 import { useIsOnline } from '@/providers/connectivity';
 import { useCurrentUser } from '@/providers/sessionProvider';
 
 import { ImportPreview } from './importPreview';
 
-/** Imports into a new work, or onto the end of `workId`. */
-export function ImportScreen({ workId }: { workId?: string }) {
+function ImportFlow({ work }: { work?: LocalWork }) {
   const isOnline = useIsOnline();
   const { readingLanguages } = useCurrentUser();
-  const { work } = useLocalWork(workId ?? '');
   const { manuscript, isLoading, error, pickFile, changeEncoding } = useManuscriptPreview(
     work?.language ?? readingLanguages[0],
   );
@@ -29,7 +29,7 @@ export function ImportScreen({ workId }: { workId?: string }) {
         // Another encoding splits the file differently, so the edits start again.
         key={manuscript.encoding}
         manuscript={manuscript}
-        workId={workId}
+        workId={work?.id}
         isDecoding={isLoading}
         decodingError={errorMessage}
         onChangeEncoding={changeEncoding}
@@ -54,7 +54,7 @@ export function ImportScreen({ workId }: { workId?: string }) {
     return (
       <StateView
         icon={FileUp}
-        title={workId ? 'Add chapters from a file' : 'Bring your manuscript'}
+        title={work ? 'Add chapters from a file' : 'Bring your manuscript'}
         message="Choose a Word (.docx), Markdown or text file of up to 20 MB. You’ll check the chapters before anything is added."
         action={{ ...pickAction, label: isLoading ? 'Reading the file' : 'Choose a file' }}
       />
@@ -62,4 +62,14 @@ export function ImportScreen({ workId }: { workId?: string }) {
   }
 
   return <Screen header={<Header title="Import" />}>{renderState()}</Screen>;
+}
+
+/** Imports into a new work, or onto the end of `workId` once that work is on the device. */
+export function ImportScreen({ workId }: { workId?: string }) {
+  if (!workId) return <ImportFlow />;
+  return (
+    <LocalWorkView workId={workId} title="Import" skeleton={<ListSkeleton />}>
+      {(work) => <ImportFlow work={work} />}
+    </LocalWorkView>
+  );
 }

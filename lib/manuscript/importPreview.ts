@@ -96,6 +96,7 @@ export function buildChapterText(
 export function buildExcerpt(body: string, shouldJoinLines: boolean): string {
   const opening = truncateCodePoints(body, EXCERPT_LENGTH);
   return splitParagraphs(shouldJoinLines ? joinWrappedLines(opening) : opening)
+    .filter(({ kind }) => kind === 'text')
     .map(({ source }) => toPlainText(source))
     .join('\n');
 }

@@ -34,7 +34,7 @@ describe('My Claims', () => {
     await renderClaims('/claims', takedown);
 
     expect(await screen.findByText(`Moderator: “${TAKEDOWN_REASON}”`)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Appeal.*26 days left/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Appeal' })).toHaveTextContent(/26 days left/);
   });
 
   it('lists the claims that the user filed on their own tab', async () => {

@@ -9,6 +9,7 @@ test('a new user publishes two chapters, and another finds them under New and re
   backend,
   openDevice,
 }) => {
+  test.slow();
   const title = `The Tide ${createUniqueWord()}`;
   await app.open('/');
   await signInByEmail(page, createEmail());

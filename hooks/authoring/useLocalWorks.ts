@@ -18,7 +18,6 @@ export function useLoadStatus(hasResult: boolean) {
   const isOnline = useIsOnline();
   return {
     status: getLoadStatus(state, hasResult, isOnline),
-    hasPulled: state.hasPulled,
     error: state.error,
     // The engine's state holds the error of a failed attempt.
     retry: () => engine.pullNow().catch(() => {}),

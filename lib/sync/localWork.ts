@@ -56,7 +56,7 @@ function removeUndoneDeletions(writes: AuthoringWrite[]) {
   });
 }
 
-export function isRestoreOf(deletion: AuthoringWrite, write: AuthoringWrite) {
+function isRestoreOf(deletion: AuthoringWrite, write: AuthoringWrite) {
   if (deletion.kind === 'deleteChapter') {
     return write.kind === 'restoreChapter' && write.chapterId === deletion.chapterId;
   }

@@ -5,7 +5,7 @@ import { createFakeAuthoringServer, type FakeAuthoringServer } from '@/test/fake
 import { advanceTime, startDevice } from '@/test/syncDevice';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 200);
-const SEED = 20270110;
+const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS_PER_SCHEDULE = 2_000;
 const SETTLING_ROUND_COUNT = 4;
 

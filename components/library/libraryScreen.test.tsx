@@ -46,7 +46,7 @@ describe('Library', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
 
-    expect(app.getPathname()).toBe('/work/work-1/continue');
+    await waitFor(() => expect(app.getPathname()).toBe('/work/work-1/continue'));
   });
 
   it('filters while offline', async () => {

@@ -40,8 +40,8 @@ describe('Work Detail', () => {
     });
 
     expect(await screen.findByLabelText('Tide 1, 2 Nov 2025, 10 min, read')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tide 2, 2 Nov 2025, 40% read')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tide 3, 2 Nov 2025, 10 min, unread')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Tide 2, 2 Nov 2025, 40% read')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Tide 3, 2 Nov 2025, 10 min, unread')).toBeOnTheScreen();
   });
 
   it('starts an unread work at its first chapter', async () => {
@@ -49,7 +49,7 @@ describe('Work Detail', () => {
 
     await pressButton(/^Read$/);
 
-    expect(app.getPathname()).toBe('/work/work-1/chapter/chapter-1');
+    await waitFor(() => expect(app.getPathname()).toBe('/work/work-1/chapter/chapter-1'));
   });
 
   it('continues a started work at the saved chapter', async () => {
@@ -57,7 +57,7 @@ describe('Work Detail', () => {
 
     await pressButton('Continue');
 
-    expect(app.getPathname()).toBe('/work/work-1/chapter/chapter-2');
+    await waitFor(() => expect(app.getPathname()).toBe('/work/work-1/chapter/chapter-2'));
   });
 
   it('offers the furthest chapter after a look back', async () => {
@@ -67,7 +67,7 @@ describe('Work Detail', () => {
 
     await pressButton(/Go to furthest chapter/);
 
-    expect(app.getPathname()).toBe('/work/work-1/chapter/chapter-3');
+    await waitFor(() => expect(app.getPathname()).toBe('/work/work-1/chapter/chapter-3'));
   });
 
   it('shows when the next chapter is scheduled', async () => {
@@ -125,7 +125,7 @@ describe('Work Detail', () => {
     await pressButton('Report');
     await pressButton(/Report copyright/);
 
-    expect(app.getPathname()).toBe('/report');
+    await waitFor(() => expect(app.getPathname()).toBe('/report'));
   });
 
   it('offers its author Edit instead of Report', async () => {

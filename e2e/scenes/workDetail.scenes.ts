@@ -63,7 +63,7 @@ defineScene('work-detail-menu', async ({ app, page }) => {
 
 defineScene('work-detail-report', async ({ app, page }) => {
   await openSampleWork(app);
-  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
 });
 
 defineScene('work-detail-remove-download', async ({ app, page }) => {

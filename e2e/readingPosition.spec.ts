@@ -6,6 +6,7 @@ import {
   getChapterPath,
   getServerProgress,
   getStatusStrip,
+  getTopParagraph,
   pressReaderControl,
   publishChapterText,
   scrollText,
@@ -140,7 +141,12 @@ test('older progress that a tablet queued offline does not replace the phone’s
 
   for (const device of [tablet, app]) {
     await device.restart(`/work/${work.id}/continue`);
-    await expectTopParagraph(device.page, '6.3');
+    // When the refetch is slow, the cached chapter opens first and offers the newer one.
+    const offer = device.page.getByText('Go there');
+    await expect(async () => {
+      if (await offer.isVisible()) await offer.click({ timeout: 2000 });
+      expect(await getTopParagraph(device.page)).toBe('6.3');
+    }).toPass();
   }
 });
 
@@ -163,8 +169,10 @@ test('the same paragraph opens after the author inserts 30 paragraphs above it',
 
   await page.waitForTimeout(READING_PAUSE_MS);
   await expectTopParagraph(page, '1.45');
-  await scrollText(page, -100_000);
-  await expectTopParagraph(page, 'New.0');
+  await expect(async () => {
+    await scrollText(page, -100_000);
+    expect(await getTopParagraph(page)).toBe('New.0');
+  }).toPass();
 });
 
 test('Continue opens the next chapter after one is read to its end', async ({ app, page }) => {

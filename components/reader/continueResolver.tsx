@@ -1,30 +1,33 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useWorkReading } from '@/hooks/reading/useWorkReading';
 import type { WorkDetail } from '@/lib/api/schema.gen';
+import { useIsOnline } from '@/providers/connectivity';
 
 import { ReaderSkeleton } from './readerSkeleton';
 
-/** How long a refetch, which may bring another device's progress, can delay the cached target. */
+/** How long the refetch can delay the cached target. */
 const REFETCH_TIMEOUT_MS = 1200;
 
-export function ContinueResolver({
-  work,
-  isWorkFetching,
-}: {
-  work: WorkDetail;
-  isWorkFetching: boolean;
-}) {
+type Props = { work: WorkDetail; workQuery: UseQueryResult<WorkDetail> };
+
+/** Refetches the work first, because even a fresh cache entry can lack another device's progress. */
+export function ContinueResolver({ work, workQuery }: Props) {
+  const { isFetching, isFetchedAfterMount, refetch } = workQuery;
   const chapterId = useWorkReading(work).continueChapter?.id;
+  const isAwaitingServer = useIsOnline() && (isFetching || !isFetchedAfterMount);
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => router.setParams({ chapterId }),
-      isWorkFetching ? REFETCH_TIMEOUT_MS : 0,
-    );
+    if (!isFetchedAfterMount) void refetch({ cancelRefetch: false });
+  }, [isFetchedAfterMount, refetch]);
+
+  useEffect(() => {
+    const delay = isAwaitingServer ? REFETCH_TIMEOUT_MS : 0;
+    const timer = setTimeout(() => router.setParams({ chapterId }), delay);
     return () => clearTimeout(timer);
-  }, [chapterId, isWorkFetching]);
+  }, [chapterId, isAwaitingServer]);
 
   return <ReaderSkeleton />;
 }

@@ -23,7 +23,7 @@ export function ReaderScreen() {
         chapterId ? (
           <Reader work={work} chapterId={chapterId} isWorkFetching={workQuery.isFetching} />
         ) : (
-          <ContinueResolver work={work} isWorkFetching={workQuery.isFetching} />
+          <ContinueResolver work={work} workQuery={workQuery} />
         )
       }
     </ReaderQueryView>

@@ -74,7 +74,7 @@ test('an edited profile shows on the Profile tab', async ({ app, page, backend }
   await page.getByRole('button', { name: 'Edit profile' }).click();
 
   await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
-  await expect(page.getByText('Available')).toBeVisible();
+  await expect(page.getByText('Available', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page).toHaveURL('/settings');
   await page.getByRole('button', { name: 'Back' }).click();

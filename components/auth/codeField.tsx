@@ -17,6 +17,12 @@ export function CodeField({ value, onChange, error }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, EMAIL_CODE_LENGTH - 1);
 
+  /** Whatever is typed or pasted after a full code starts a new one. */
+  function changeText(text: string) {
+    const isAppended = value.length === EMAIL_CODE_LENGTH && text.startsWith(value);
+    onChange(normalizeEmailCode(isAppended ? text.slice(value.length) : text));
+  }
+
   return (
     <View className="max-w-md gap-2">
       <View>
@@ -43,7 +49,7 @@ export function CodeField({ value, onChange, error }: CodeFieldProps) {
         <TextInput
           aria-label="Sign-in code"
           value={value}
-          onChangeText={(text) => onChange(normalizeEmailCode(text))}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, hiddenInputStyle]}

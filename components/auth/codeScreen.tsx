@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
+import { Text } from '@/components/ui/text';
 import { useCountdown } from '@/hooks/auth/useCountdown';
 import { useRequestEmailCode, useVerifyEmailCode } from '@/hooks/auth/useEmailSignIn';
 import { EMAIL_CODE_LENGTH } from '@/lib/account/credentials';
@@ -56,17 +57,18 @@ export function CodeScreen({ email }: { email: string }) {
             invalid_credentials: WRONG_CODE_MESSAGE,
           })}
         />
-        <Button
-          label={
-            remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'
-          }
-          variant="link"
-          size="small"
-          className="-mx-2 -mt-3 self-start"
-          disabled={remainingSeconds > 0}
-          isLoading={resendCode.isPending}
-          onPress={() => resendCode.mutate(email)}
-        />
+        {remainingSeconds > 0 ? (
+          <Text color="textSecondary">{`You can ask for a new code in ${remainingSeconds} s.`}</Text>
+        ) : (
+          <Button
+            label="Send a new code"
+            variant="link"
+            size="small"
+            className="-mx-2 -mt-3 self-start"
+            isLoading={resendCode.isPending}
+            onPress={() => resendCode.mutate(email)}
+          />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -151,10 +151,24 @@ describe('Code', () => {
     expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   });
 
+  it('replaces a wrong code with the one pasted after it', async () => {
+    const { api } = await renderRoute(CODE_PATH, { user: null });
+    api.on('post', '/auth/email/verify', ({ body }) => {
+      if (body.code !== '123456') throw createProblem('invalid_credentials');
+      return NEW_ACCOUNT;
+    });
+    fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '000000');
+    await screen.findByText(/That code is wrong/);
+
+    fireEvent.changeText(screen.getByLabelText('Sign-in code'), '000000123456');
+
+    expect(await screen.findByText('Make yourself at home')).toBeOnTheScreen();
+  });
+
   it('sends a new code once the delay has passed', async () => {
     const { api } = await renderRoute(CODE_PATH, { user: null });
     api.on('post', '/auth/email/code');
-    await screen.findByRole('button', { name: /Send a new code in/, disabled: true });
+    await screen.findByText(/You can ask for a new code in/);
     const getRealTime = Date.now;
     const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 30_000);
 

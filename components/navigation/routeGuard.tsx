@@ -21,7 +21,7 @@ export function RouteGuard({ route, redirector, children }: RouteGuardProps) {
   useEffect(() => {
     if (!isFocused) return;
     // A navigator's mount effect runs after its screens' effects, and would overwrite the reset.
-    const timer = setTimeout(redirectIfClosed);
+    const timer = setTimeout(() => redirectIfClosed());
     return () => clearTimeout(timer);
   }, [isFocused, status]);
 

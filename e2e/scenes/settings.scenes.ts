@@ -23,7 +23,7 @@ defineScene('settings-delete-account', async ({ app, page, backend }) => {
 defineScene('settings-profile', async ({ app, page, backend }) => {
   await app.open('/settings/profile', await backend.signIn(PRO_EMAIL));
   await page.getByRole('textbox', { name: 'Handle' }).fill('juniper_ink');
-  await expect(page.getByText('Taken')).toBeVisible();
+  await expect(page.getByText('Taken', { exact: true })).toBeVisible();
 });
 
 defineScene('settings-languages', async ({ app, page, backend }) => {

@@ -32,7 +32,7 @@ defineScene('onboarding', async ({ app, page, backend }) => {
   await app.open('/onboarding', await backend.createSession());
   await fillInOnboarding(page, { handle: 'marsh_lantern' });
   await page.getByRole('checkbox', { name: 'Español' }).click();
-  await expect(page.getByText('Available')).toBeVisible();
+  await expect(page.getByText('Available', { exact: true })).toBeVisible();
 });
 
 defineScene('onboarding-errors', async ({ app, page, backend }) => {

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { LONG_TIMEOUT_MS } from '@/lib/api/client';
 import { showRefusalToast } from '@/lib/api/errorToast';
@@ -16,6 +17,8 @@ export function useDeleteAccount() {
       // Ending the session first unmounts everything that could write to the device again.
       await endSession('account_deleted');
       await sync.wipe();
+      // The cache holds the user's covers, and cannot be cleared for one account only.
+      await Image.clearDiskCache();
     },
     onError: showRefusalToast,
   });

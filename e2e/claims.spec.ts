@@ -108,6 +108,6 @@ test('the second moderator to decide is told that the claim was decided', async 
   await page.getByRole('dialog').getByRole('button', { name: 'Take down' }).click();
 
   await expect(page.getByText('Another moderator decided this claim first')).toBeVisible();
-  await page.getByRole('button', { name: 'OK' }).click();
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
   await expect(page.getByText('Report dismissed')).toBeVisible();
 });

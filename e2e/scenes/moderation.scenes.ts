@@ -97,7 +97,7 @@ defineScene('moderation-already-decided', async ({ app, page }) => {
   await page.getByLabel('Reason').fill(TAKEDOWN_REASON);
   await decideClaim(claim.id, 'dismiss');
   await page.getByRole('dialog').getByRole('button', { name: 'Take down' }).click();
-  await expect(page.getByRole('button', { name: 'OK' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'OK', exact: true })).toBeVisible();
 });
 
 defineScene('moderation-case', ({ app }) => openSampleAppeal(app, 'Claim'));

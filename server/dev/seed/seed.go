@@ -15,6 +15,9 @@ import (
 
 const insertBatchSize = 1000
 
+// idNamespace determines every sample id, and therefore the default covers of the sample works.
+var idNamespace = uuid.MustParse("0fe8d8b3-d302-43db-af7e-92938e9efaec")
+
 // seeder holds what the steps of one run share.
 type seeder struct {
 	tx    *gorm.DB
@@ -58,7 +61,7 @@ func getChapterID(slug string, index int) uuid.UUID {
 }
 
 func deriveID(kind, name string) uuid.UUID {
-	return uuid.NewSHA1(uuid.NameSpaceURL, fmt.Appendf(nil, "talewick://%s/%s", kind, name))
+	return uuid.NewSHA1(idNamespace, []byte(kind+"/"+name))
 }
 
 func (s seeder) subtractDays(dayCount int) time.Time {

@@ -56,7 +56,7 @@ test('Discover loads the next page and keeps its position on return', async ({
     await expect(oldestCard).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
   await oldestCard.click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(oldestCard).toBeInViewport();
 });
@@ -86,7 +86,7 @@ test('a search with a typo finds the work and is kept as recent', async ({
   await typeSearch(page, 'return a dargon');
   await getWorkButton(page, 'How to Return a Dragon').click();
   await expect(page).toHaveURL(/\/work\//);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await app.restart('/search');
 
   await expect(page.getByRole('button', { name: 'return a dargon', exact: true })).toBeVisible();
@@ -125,7 +125,7 @@ test('a blocked author leaves Search until unblocked in Settings', async ({
   await page.getByRole('button', { name: `${displayName}, @` }).click();
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Block author' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('No authors found.')).toBeVisible();
 
   await app.open('/settings/hidden-content');

@@ -12,7 +12,7 @@ export function BlockedNotice({ author }: { author: Author }) {
   const { isBlocked, isPending, unblock } = useAuthorBlock(author);
   if (!isBlocked) return null;
   return (
-    <Card className="mt-1 flex-row items-center gap-3 py-2 pr-1">
+    <Card className="mt-1 flex-row items-center gap-3 py-2 pr-2">
       <Icon icon={Ban} size={20} color="danger" />
       <Text variant="caption" color="textSecondary" className="flex-1">
         Blocked. Their stories are hidden from Discover and Search.

@@ -27,7 +27,7 @@ export function RecentSearchList({ onSelect }: { onSelect: (text: string) => voi
   }
   return (
     <ScreenScrollView>
-      <SectionHeader title="Recent searches" className="pl-5 pr-1">
+      <SectionHeader title="Recent searches" className="pl-5 pr-3">
         <Button label="Clear all" variant="link" size="small" onPress={clearSearches} />
       </SectionHeader>
       {searches.map((text) => (

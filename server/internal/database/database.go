@@ -29,6 +29,8 @@ type Config struct {
 	URL              string        `env:"DATABASE_URL,notEmpty"`
 	MaxConnections   int           `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	StatementTimeout time.Duration `env:"DATABASE_STATEMENT_TIMEOUT" envDefault:"10s"`
+	// Tracer observes each statement, and can be nil.
+	Tracer pgx.QueryTracer
 }
 
 // Open connects to the database. GORM takes its automatic timestamps from clock.
@@ -41,6 +43,7 @@ func Open(config Config, clock clock.Clock) (*gorm.DB, error) {
 		return nil, err
 	}
 	connectionConfig.RuntimeParams["statement_timeout"] = strconv.FormatInt(config.StatementTimeout.Milliseconds(), 10)
+	connectionConfig.Tracer = config.Tracer
 
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
 	pool.SetMaxOpenConns(config.MaxConnections)

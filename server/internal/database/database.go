@@ -43,6 +43,8 @@ func Open(config Config, clock clock.Clock) (*gorm.DB, error) {
 		return nil, err
 	}
 	connectionConfig.RuntimeParams["statement_timeout"] = strconv.FormatInt(config.StatementTimeout.Milliseconds(), 10)
+	// Compiling a statement takes longer than any request's query runs, and one high cost estimate triggers it.
+	connectionConfig.RuntimeParams["jit"] = "off"
 	connectionConfig.Tracer = config.Tracer
 
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))

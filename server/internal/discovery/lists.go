@@ -3,16 +3,20 @@ package discovery
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
 	"talewick/server/internal/catalog"
-	"talewick/server/internal/model"
 	"talewick/server/internal/pagination"
 )
+
+// pageRowLimit is a page and one more row, which shows that a next page exists.
+const pageRowLimit = pagination.PageSize + 1
 
 // workOrder sorts works by a time, newest first, with the id breaking ties.
 type workOrder struct {
@@ -56,22 +60,35 @@ func (h *Handler) ListWorks(ctx context.Context, request api.ListWorksRequestObj
 func mergePartitions(
 	db *gorm.DB, viewer access.Viewer, params api.ListWorksParams, order workOrder, after *pagination.TimeKey,
 ) *gorm.DB {
-	languages := model.TextArray[api.Language](viewer.ReadingLanguages)
+	languages := viewer.ReadingLanguages
 	if params.Lang != nil {
 		// access.Discoverable still applies, so a language that the viewer does not read matches nothing.
-		languages = model.TextArray[api.Language]{*params.Lang}
+		languages = []api.Language{*params.Lang}
 	}
-	completions := model.TextArray[api.Completion]{api.CompletionOngoing, api.CompletionComplete}
+	completions := []api.Completion{api.CompletionOngoing, api.CompletionComplete}
 	if params.Completion != nil {
-		completions = model.TextArray[api.Completion]{*params.Completion}
+		completions = []api.Completion{*params.Completion}
 	}
 
 	partition := db.Table("works").Scopes(access.Discoverable(viewer), filterByCategory(params.Category)).
 		Where("works.language = languages.code AND works.completion = completions.status")
+	// Planning takes longer than executing. PostgreSQL reuses a plan only if it can estimate the row counts
+	// without parameter values, so this LIMIT and the lengths of the arrays are part of the SQL text.
+	sources := fmt.Sprintf(
+		"unnest(?) AS languages (code), unnest(?) AS completions (status), LATERAL (? LIMIT %d) AS works", pageRowLimit)
 	return order.limitToPage(db.Select("works.*").Table(
-		"unnest(?::text[]) AS languages (code), unnest(?::text[]) AS completions (status), LATERAL (?) AS works",
-		languages, completions, order.limitToPage(partition, after),
+		sources, buildArrayConstructor(languages), buildArrayConstructor(completions), order.sortAfter(partition, after),
 	), nil)
+}
+
+// buildArrayConstructor returns a text array with one parameter per element.
+func buildArrayConstructor[T ~string](elements []T) clause.Expr {
+	values := make([]any, len(elements))
+	for index, element := range elements {
+		values[index] = string(element)
+	}
+	placeholders := strings.TrimSuffix(strings.Repeat("?,", len(values)), ",")
+	return gorm.Expr("ARRAY["+placeholders+"]::text[]", values...)
 }
 
 func filterByCategory(category *api.Category) access.Scope {
@@ -83,12 +100,16 @@ func filterByCategory(category *api.Category) access.Scope {
 	}
 }
 
-// limitToPage keeps the page that follows after, and one more row to show that a next page exists.
 func (order workOrder) limitToPage(query *gorm.DB, after *pagination.TimeKey) *gorm.DB {
+	return order.sortAfter(query, after).Limit(pageRowLimit)
+}
+
+// sortAfter sorts the works, and keeps those that follow after.
+func (order workOrder) sortAfter(query *gorm.DB, after *pagination.TimeKey) *gorm.DB {
 	if after != nil {
 		query = query.Where("("+order.column+", works.id) < (?, ?)", after.At, after.ID)
 	}
-	return query.Order(order.column + " DESC, works.id DESC").Limit(pagination.PageSize + 1)
+	return query.Order(order.column + " DESC, works.id DESC")
 }
 
 // readPage runs a query that selects catalog.WorkColumns.

@@ -104,7 +104,7 @@ export function createFakeAuthoringServer(api = createFakeApi()) {
     return describeWork(body.id);
   });
   api.on('patch', '/works/{id}', ({ params, body }) => {
-    const work = Object.assign(getWork(params.id), body);
+    const work: StoredWork = Object.assign(getWork(params.id), body);
     work.coverKey ||= null;
     return describeWork(params.id);
   });

@@ -19,6 +19,7 @@ describe('toggleEmphasis', () => {
     ['leaves selected spaces outside the markers', 'She[ ran ]home', 'bold', 'She[ **ran** ]home'],
     ['wraps each selected paragraph', '[One\n\nTwo]', 'italic', '[*One*\n\n*Two*]'],
     ['completes a partly emphasized selection', '[*One*\nTwo]', 'italic', '[*One*\n*Two*]'],
+    ['wraps two separate emphases as a whole', '[*a* and *b*]', 'italic', '[**a* and *b**]'],
     ['leaves a selected scene break alone', '[A\n* * *\nB]', 'italic', '[*A*\n* * *\n*B*]'],
     ['wraps the word around the cursor', 'She r|an home', 'italic', 'She [*ran*] home'],
     ['opens an empty pair between words', 'She |', 'bold', 'She **|**'],

@@ -1,3 +1,4 @@
+import { parseSpans } from '@/lib/text/emphasis';
 import { SCENE_BREAK, splitParagraphs } from '@/lib/text/paragraphs';
 
 import { createCursor, replaceRange, type TextRange, type TextState } from './textRange';
@@ -25,7 +26,9 @@ function isEmphasized(source: string, style: EmphasisStyle): boolean {
   const leadingCount = source.search(/[^*_]/);
   const trailingCount =
     source.length - expandRange(source, createCursor(source.length), MARKER_CHARACTER).start;
-  return leadingCount > 0 && hasStyle(Math.min(leadingCount, trailingCount), style);
+  const hasOuterMarkers =
+    leadingCount > 0 && hasStyle(Math.min(leadingCount, trailingCount), style);
+  return hasOuterMarkers && parseSpans(source).every((span) => span[style]);
 }
 
 /** Emphasis cannot cross a line or touch whitespace, so each trimmed line gets its own markers. */

@@ -117,8 +117,9 @@ test('typing in the middle keeps its order and cursor while a sync completes', a
     (input: HTMLTextAreaElement, offset) => input.setSelectionRange(offset, offset),
     half.length,
   );
+  const firstPush = page.waitForRequest((request) => request.method() === 'PUT');
   await page.keyboard.type('One.');
-  await page.waitForRequest((request) => request.method() === 'PUT');
+  await firstPush;
 
   await page.keyboard.type(' Two.');
   await expect(getStatusBadge(page)).toHaveText('Synced');

@@ -12,6 +12,7 @@ import { ROOT_DIRECTORY } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 const DOCX_PATH = path.join(ROOT_DIRECTORY, 'server/internal/manuscript/testdata/lighthouse.docx');
+const RELEASE_DELAY_MS = 10_000;
 const RELEASE_TIMEOUT_MS = 90_000;
 
 test('an author imports a DOCX, schedules a chapter that a reader then gets, and exports', async ({
@@ -41,7 +42,7 @@ test('an author imports a DOCX, schedules a chapter that a reader then gets, and
   expect(scheduled).toMatchObject([{ title: 'Prologue', published: false }]);
   await author.api.patch('/chapters/{id}/schedule', {
     params: { path: { id: scheduled[0]!.id } },
-    body: { scheduledAt: new Date(Date.now() + 3_000).toISOString() },
+    body: { scheduledAt: new Date(Date.now() + RELEASE_DELAY_MS).toISOString() },
   });
 
   const reader = await backend.createUser();

@@ -9,8 +9,8 @@ import { ErrorState } from '@/components/ui/queryStates';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
 import { StateView } from '@/components/ui/stateView';
-import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { useDownloadSettings } from '@/hooks/downloads/useDownloadSettings';
+import { useDownloads } from '@/hooks/downloads/useDownloads';
 import type { DownloadedWork } from '@/lib/downloads/chapterStorage';
 import { formatByteSize } from '@/lib/format/numbers';
 

@@ -1,6 +1,5 @@
-import type { TextPosition } from './position';
+import { FINISHED_PCT, type TextPosition } from './position';
 import type { LocalProgress, ReadingProgress } from './progress';
-import { FINISHED_PCT } from './position';
 
 type ChapterPosition = TextPosition & { chapterId: string };
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 

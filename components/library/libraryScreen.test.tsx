@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { LibraryEntry } from '@/lib/api/schema.gen';
 import { createFakeApi } from '@/test/fakeApi';
-import { renderWithProviders, setOnline } from '@/test/render';
 import { buildLibraryEntry, buildProgress, buildSampleWork } from '@/test/library';
+import { renderWithProviders, setOnline } from '@/test/render';
 
 import { LibraryScreen } from './libraryScreen';
 

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { WorkViewerState } from '@/lib/api/schema.gen';
 import { createFakeApi } from '@/test/fakeApi';
-import { renderWithProviders } from '@/test/render';
 import { buildSampleWork } from '@/test/library';
+import { renderWithProviders } from '@/test/render';
 
 import { RateSheet } from './rateSheet';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { useCoverDesign } from '@/hooks/cover/useCoverDesign';
-import { useServices } from '@/providers/servicesProvider';
 import { getCoverPalette } from '@/lib/cover/palettes';
 import { getInitials } from '@/lib/format/initials';
+import { useServices } from '@/providers/servicesProvider';
 
 import { Text } from './text';
 

@@ -2,14 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createFakeApi, createProblem, FAKE_API_URL } from '@/test/fakeApi';
-import { pressButton } from '@/test/press';
-import { renderWithProviders, setOnline } from '@/test/render';
 import {
   buildChapterSummary,
   buildProgress,
   buildSampleWork,
   type SampleWorkOverrides,
 } from '@/test/library';
+import { pressButton } from '@/test/press';
+import { renderWithProviders, setOnline } from '@/test/render';
 
 import { WorkDetailScreen } from './workDetailScreen';
 

@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/lib/api/errors';
-import { MAX_CHAPTER_COUNT } from '@/lib/text/limits';
 import { formatNumber } from '@/lib/format/numbers';
+import { MAX_CHAPTER_COUNT } from '@/lib/text/limits';
 
 const MESSAGES = {
   conflict: 'A chapter changed on another device. Open it and choose which text to keep.',

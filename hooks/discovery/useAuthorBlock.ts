@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { showRefusalToast } from '@/lib/api/errorToast';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Author } from '@/lib/api/schema.gen';
 import { invalidateDiscoveryResults } from '@/lib/discovery/invalidateResults';
-import { showRefusalToast } from '@/lib/api/errorToast';
 import { showToast } from '@/lib/toast';
 import { useApi } from '@/providers/sessionProvider';
 

@@ -1,9 +1,9 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
+import { showRefusalToast } from '@/lib/api/errorToast';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { ContentFilters, ContentFiltersPatch } from '@/lib/api/schema.gen';
 import { invalidateDiscoveryResults } from '@/lib/discovery/invalidateResults';
-import { showRefusalToast } from '@/lib/api/errorToast';
 import { useApi } from '@/providers/sessionProvider';
 
 const mutationKey = queryKeys.contentFilters();

@@ -66,8 +66,10 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          // From the dev/ workspace, `@/` resolves outside the package and would count as external.
+          pathGroupsExcludedImportTypes: ['builtin'],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },

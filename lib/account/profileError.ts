@@ -1,8 +1,8 @@
 import type { FieldError } from 'react-hook-form';
 
 import { getErrorMessage } from '@/lib/api/errorMessage';
-import { hasErrorCode } from '@/lib/api/errors';
 import { showRefusalToast } from '@/lib/api/errorToast';
+import { hasErrorCode } from '@/lib/api/errors';
 
 type SetHandleError = (name: 'handle', error: FieldError) => void;
 

@@ -18,7 +18,7 @@ var (
 	inlineSyntaxPattern = regexp.MustCompile("\\\\.|[<\\[`]|&#?\\w+;")
 	blockSyntaxPattern  = regexp.MustCompile(`^(\s*)([#>+=~-])|^(\s*\d+)([.)])`)
 
-	escapePattern = regexp.MustCompile("\\\\[[:punct:]]")
+	escapePattern = regexp.MustCompile(`\\[[:punct:]]`)
 	// The Markdown thematic break that the chapter body format lacks, and the manuscript convention.
 	foreignSceneBreakPattern = regexp.MustCompile(`^ {0,3}(?:(?:_[ \t]*){3,}|(?:#[ \t]*)+)$`)
 )

@@ -28,9 +28,10 @@ func (node *xmlNode) findChild(path ...string) *xmlNode {
 	if node == nil || len(path) == 0 {
 		return node
 	}
+	name, remainingPath := path[0], path[1:]
 	for _, child := range node.children {
-		if child.name == path[0] {
-			return child.findChild(path[1:]...)
+		if child.name == name {
+			return child.findChild(remainingPath...)
 		}
 	}
 	return nil

@@ -92,10 +92,10 @@ func hashExactName(name string) string {
 	hash := fnv.New64a()
 	tokens := splitTokens(name)
 	for _, token := range tokens {
-		hash.Write([]byte(token.text))
+		_, _ = hash.Write([]byte(token.text))
 	}
 	if len(tokens) == 0 {
-		hash.Write([]byte(strings.TrimSpace(normalizeText(name))))
+		_, _ = hash.Write([]byte(strings.TrimSpace(normalizeText(name))))
 	}
 	return strconv.FormatUint(hash.Sum64(), 36)
 }

@@ -1,4 +1,6 @@
-import { AppRegistry, Platform } from 'react-native';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/types/services';
 
 import packageJson from '../package.json';
 import { registerApp } from '../registerApp';
@@ -18,9 +20,7 @@ const deviceServices: DeviceServices =
     : require('./services/deviceServices').phoneServices;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-AppRegistry.setWrapperComponentProvider(() => AccountChooserHost);
-
-registerApp({
+const services: Services = {
   ...deviceServices,
   apiUrl,
   appVersion: packageJson.version,
@@ -29,4 +29,6 @@ registerApp({
   appleSignIn: fakeAppleSignIn,
   LinearGradient: FakeLinearGradient,
   SystemBars: FakeSystemBars,
-});
+};
+
+registerApp(services, AccountChooserHost);

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -50,12 +50,7 @@ function AccountChooser({ title, resolve }: ChoiceRequest) {
   );
 }
 
-export function AccountChooserHost({ children }: { children?: ReactNode }) {
+export function AccountChooserHost() {
   const request = useChoiceRequest();
-  return (
-    <>
-      {children}
-      {request && <AccountChooser {...request} />}
-    </>
-  );
+  return request && <AccountChooser {...request} />;
 }

@@ -15,7 +15,7 @@ export function BlockedNotice({ author }: { author: Author }) {
     <Card className="mt-1 flex-row items-center gap-3 py-2 pr-2">
       <Icon icon={Ban} size={20} color="danger" />
       <Text variant="caption" color="textSecondary" className="flex-1">
-        Blocked. Their stories are hidden from Discover and Search.
+        Blocked, and hidden from Discover and Search.
       </Text>
       <Button label="Unblock" variant="link" size="small" isLoading={isPending} onPress={unblock} />
     </Card>

@@ -18,7 +18,7 @@ async function openSearch(app: App, text: string) {
 }
 
 function expectText(page: Page, text: string) {
-  return expect(page.getByText(text).first()).toBeVisible();
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 function expectWorks(page: Page) {

@@ -37,7 +37,10 @@ const chapters = [
   'Low Water',
   'Soundings',
   'The Far Bank',
-].map((title) => ({ title, body: 'The ferry came in an hour before dawn. '.repeat(40) }));
+].map((title) => ({
+  title,
+  body: 'The ferry came in an hour before dawn. There were nine tickets and ten coats. ',
+}));
 
 async function openImportPreview(app: App) {
   await app.open('/write/import', await backend.createUser());

@@ -20,7 +20,7 @@ function buildClaimWork(id: string, title: string) {
 
 async function openQueue(app: App, visibleText: string) {
   await app.open('/moderation', await signInModerator());
-  await expect(app.page.getByText(visibleText).first()).toBeVisible();
+  await expect(app.page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
 }
 
 async function openSampleAppeal(app: App, tab: string) {

@@ -60,3 +60,26 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 
 // Metro bundles the source. In the CommonJS build, worklets capture the whole of react-native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+// Under the Android preset, these libraries require their native modules on import.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const picker = { open: jest.fn(async () => ({ action: 'dismissedAction' })), dismiss: jest.fn() };
+  const nativeModules: Record<string, object> = {
+    RNCDatePicker: picker,
+    RNCTimePicker: picker,
+    RNCMaterialDatePicker: picker,
+    RNCMaterialTimePicker: picker,
+    RNEdgeToEdge: {
+      onColorSchemeChange: jest.fn(),
+      setStatusBarStyle: jest.fn(),
+      setNavigationBarStyle: jest.fn(),
+      setStatusBarHidden: jest.fn(),
+      setNavigationBarHidden: jest.fn(),
+    },
+  };
+  return {
+    ...registry,
+    getEnforcing: (name: string) => nativeModules[name] ?? registry.getEnforcing(name),
+  };
+});

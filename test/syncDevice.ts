@@ -79,6 +79,8 @@ export async function startDevice(server: FakeAuthoringServer, accountId: string
     await advanceTime();
   }
 
+  // The first load compiles SQLite's WebAssembly in real time, which `advanceTime` cannot await.
+  await process.engine.load();
   await setOnline(true);
 
   return {

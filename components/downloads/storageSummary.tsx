@@ -25,7 +25,7 @@ export function StorageSummary({ downloads, cacheByteCount, onClearCache }: Prop
         <Divider />
         <ListRow
           title="Recently opened chapters"
-          subtitle={`${formatByteSize(cacheByteCount)}, kept for offline reading up to ${formatByteSize(CACHE_BYTE_LIMIT)}`}
+          subtitle={`${formatByteSize(cacheByteCount)} of ${formatByteSize(CACHE_BYTE_LIMIT)}`}
           trailing={
             <Button
               label="Clear"

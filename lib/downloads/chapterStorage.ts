@@ -15,7 +15,7 @@ export type DownloadedWork = {
 };
 export type ChapterStorage = ReturnType<typeof createChapterStorage>;
 
-export const CACHE_BYTE_LIMIT = 30 * 1024 * 1024;
+export const CACHE_BYTE_LIMIT = 30_000_000;
 
 const isCacheEntry = eq(storedChapters.isDownloaded, false);
 const totalByteCount = sql<number>`coalesce(sum(${storedChapters.byteCount}), 0)`;

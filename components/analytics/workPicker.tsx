@@ -21,17 +21,19 @@ type WorkPickerProps = {
 export function WorkPicker({ workId, onChange }: WorkPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { works } = useLocalWorks();
+  const selectedValue = workId ?? ALL_WORKS.value;
   const selectedWork = works.find(({ id }) => id === workId);
   const workOptions = works
     .filter((work) => work.firstPublishedAt !== null || work === selectedWork)
     .map((work) => ({ value: work.id, label: getWorkTitle(work.title) }));
-  const title =
-    workId === undefined ? ALL_WORKS.label : selectedWork && getWorkTitle(selectedWork.title);
+  const options = [ALL_WORKS, ...workOptions];
+  // A link can open Analytics before the author's works have reached this device.
+  const title = options.find(({ value }) => value === selectedValue)?.label ?? 'One work';
 
   return (
     <>
       <Touchable
-        aria-label={`Work: ${title ?? 'loading'}`}
+        aria-label={`Work: ${title}`}
         onPress={() => setIsOpen(true)}
         className="min-h-[60px] flex-row items-center gap-3 rounded-field border border-border bg-card px-3.5 py-2"
       >
@@ -49,8 +51,8 @@ export function WorkPicker({ workId, onChange }: WorkPickerProps) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Show analytics for"
-        options={[ALL_WORKS, ...workOptions]}
-        value={workId ?? ALL_WORKS.value}
+        options={options}
+        value={selectedValue}
         onChange={(value) => onChange(value === ALL_WORKS.value ? undefined : value)}
       />
     </>

@@ -21,6 +21,7 @@ async function openAnalytics(app: App) {
   const author = await backend.signIn('pro@talewick.test');
   const workId = await backend.findWorkId(author, 'The Salt Cartographer');
   await app.open(`/analytics?workId=${workId}`, author);
+  await app.page.getByRole('button', { name: 'Work: The Salt Cartographer' }).waitFor();
 }
 
 const subscribe = (page: Page) => page.getByRole('button', { name: 'Subscribe' }).click();

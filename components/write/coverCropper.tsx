@@ -65,7 +65,7 @@ export function CoverCropper({ image, crop, onChange }: CoverCropperProps) {
       >
         <Image
           source={image.uri}
-          alt=""
+          accessibilityLabel=""
           pointerEvents="none"
           style={{
             position: 'absolute',

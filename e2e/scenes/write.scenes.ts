@@ -122,7 +122,8 @@ defineScene('publication-history', async ({ app, page }) => {
   await openWork(app, { isPublished: true });
   await page.getByLabel('Summary').fill('A drought, an orchard and a pattern.');
   await getButton(page, 'Publication history').click();
-  await expect(page.getByText('Updated')).toBeVisible();
+  await expect(page.getByText('Updated', { exact: true })).toBeVisible();
+  await expect(page.getByText('Changed since')).toBeVisible();
 });
 
 defineScene('publication-history-empty', async ({ app, page }) => {

@@ -4,7 +4,10 @@ import { PromptDialog } from '@/platform/promptDialog';
 import { secureStore } from '@/platform/secureStore';
 import type { Services } from '@/types/services';
 
-export type DeviceServices = Pick<Services, 'secureStore' | 'files' | 'DateTimePicker' | 'PromptDialog'>;
+export type DeviceServices = Pick<
+  Services,
+  'secureStore' | 'files' | 'DateTimePicker' | 'PromptDialog'
+>;
 
 /** The real adapters that Expo Go can run. The browser preview has a stand-in for each. */
 export const phoneServices: DeviceServices = { secureStore, files, DateTimePicker, PromptDialog };

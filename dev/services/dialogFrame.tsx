@@ -10,7 +10,7 @@ export function DialogFrame({ title, onClose, children }: DialogFrameProps) {
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <View className="flex-1 items-center justify-center bg-black/60 p-6">
-        <View className="rounded-sheet bg-surface max-h-full w-full max-w-sm">
+        <View className="max-h-full w-full max-w-sm rounded-sheet bg-surface">
           <ScrollView contentContainerClassName="gap-4 p-5" keyboardShouldPersistTaps="handled">
             <Text variant="heading">{title}</Text>
             {children}

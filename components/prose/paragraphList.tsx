@@ -22,7 +22,6 @@ type Props = Omit<FlashListProps<Paragraph>, 'data' | 'renderItem'> & {
 };
 
 const getParagraphKey = (paragraph: Paragraph) => String(paragraph.start);
-const getParagraphKind = (paragraph: Paragraph) => paragraph.kind;
 
 /** Mounts, and parses the emphasis of, only the paragraphs near the viewport. */
 export function ParagraphList({
@@ -34,6 +33,16 @@ export function ParagraphList({
 }: Props) {
   const { preferences } = useReaderPreferences();
   const palette = readerThemes[preferences.theme];
+
+  // FlashList estimates unmeasured rows from the measured rows of their type. A separate type for
+  // the rows above the initial one keeps its offset constant during the first layout; otherwise
+  // each measurement moves it by many screens and the list renders the wrong rows repeatedly.
+  const { initialScrollIndex } = listProps;
+  const getItemType = useCallback(
+    ({ kind }: Paragraph, index: number) =>
+      index < (initialScrollIndex ?? 0) ? `preceding-${kind}` : kind,
+    [initialScrollIndex],
+  );
 
   const renderParagraph = useCallback<ListRenderItem<Paragraph>>(
     ({ item, index }) => (
@@ -55,7 +64,7 @@ export function ParagraphList({
       data={paragraphs}
       renderItem={renderParagraph}
       keyExtractor={getParagraphKey}
-      getItemType={getParagraphKind}
+      getItemType={getItemType}
       indicatorStyle={palette.statusBarStyle === 'light' ? 'white' : 'black'}
       style={{ backgroundColor: palette.page }}
       {...listProps}

@@ -41,5 +41,5 @@ module.exports = {
   // Each test file leaves a copy of React Native in its worker's memory.
   workerIdleMemoryLimit: '1500MB',
   // The first test of a file pays for transforming React Native when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 600_000,
 };

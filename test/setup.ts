@@ -4,8 +4,8 @@ import { configure } from '@testing-library/react-native';
 
 import { installFakeSocket } from './fakeSocket';
 
-// Generous, so that a busy machine slows a test down rather than failing it.
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, the first wait of a file includes transforming the screens that it renders.
+configure({ asyncUtilTimeout: 180_000 });
 
 // React Query's garbage collection timers would keep Jest from exiting for minutes.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

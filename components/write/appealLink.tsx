@@ -1,24 +1,23 @@
-import { isFuture } from 'date-fns/isFuture';
 import { router } from 'expo-router';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Takedown } from '@/lib/api/schema.gen';
 import { formatDaysLeft } from '@/lib/authoring/formatDaysLeft';
+import { canAppeal } from '@/lib/claims/appeal';
 
-export function AppealLink({ takedown: { claimId, appealDeadline } }: { takedown: Takedown }) {
-  const canAppeal = appealDeadline !== null && isFuture(appealDeadline);
+export function AppealLink({ takedown }: { takedown: Takedown }) {
   return (
     <Touchable
-      onPress={() => router.push(`/claims/${claimId}`)}
+      onPress={() => router.push(`/claims/${takedown.claimId}`)}
       className="min-h-11 flex-row flex-wrap content-center items-center gap-x-2 self-start"
     >
       <Text weight="semibold" color="accent">
-        {canAppeal ? 'Appeal' : 'View claim'}
+        {canAppeal(takedown) ? 'Appeal' : 'View claim'}
       </Text>
-      {canAppeal && (
+      {canAppeal(takedown) && (
         <Text variant="caption" color="textSecondary">
-          {formatDaysLeft(appealDeadline)}
+          {formatDaysLeft(takedown.appealDeadline)}
         </Text>
       )}
     </Touchable>

@@ -2,7 +2,6 @@ package searchindex
 
 import (
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -67,40 +66,38 @@ func selectWorkSources(db *gorm.DB) *gorm.DB {
 
 func (work workSource) buildDocument() document {
 	terms := termSet{}
-	terms.addScope(work.Language, work.Category)
+	terms.add(categoryPrefix, work.Category)
 	terms.addExactName(work.Title)
 	terms.addName(work.Title)
 	terms.addName(work.AuthorName)
 	terms.addSummary(work.Summary)
-	return document{ID: work.ID, Terms: terms.formatVector()}
+	return document{ID: work.ID, Terms: terms.formatVector(work.Language)}
 }
 
 type authorSource struct {
 	ID                  uuid.UUID
 	Handle, DisplayName string
-	// Scopes holds the language and category of each work, separated by a space.
-	Scopes model.TextArray[string]
+	// Languages and Categories are those of the author's works.
+	Languages, Categories model.TextArray[string]
 }
 
 // selectAuthorSources leaves out users without works, who cannot be a result.
 func selectAuthorSources(db *gorm.DB) *gorm.DB {
-	return db.Table("users").Select("users.id, users.handle, users.display_name, authored.scopes").
+	return db.Table("users").Select("users.id, users.handle, users.display_name, authored.*").
 		Joins(`JOIN LATERAL (
-			SELECT array_agg(DISTINCT concat(language, ' ', category)) AS scopes FROM works WHERE author_id = users.id
-		) AS authored ON authored.scopes IS NOT NULL`)
+			SELECT array_agg(DISTINCT coalesce(language, '')) AS languages, array_agg(DISTINCT coalesce(category, '')) AS categories
+			FROM works WHERE author_id = users.id
+		) AS authored ON authored.languages IS NOT NULL`)
 }
 
 func (author authorSource) buildDocument() document {
 	terms := termSet{}
-	for _, scope := range author.Scopes {
-		language, category, _ := strings.Cut(scope, " ")
-		terms.addScope(language, category)
-	}
+	terms.add(categoryPrefix, author.Categories...)
 	for _, name := range []string{author.DisplayName, author.Handle} {
 		terms.addExactName(name)
 		terms.addName(name)
 	}
-	return document{ID: author.ID, Terms: terms.formatVector()}
+	return document{ID: author.ID, Terms: terms.formatVector(author.Languages...)}
 }
 
 // writeDocuments builds and stores a document for each row of sources, and returns the documents.

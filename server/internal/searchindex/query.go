@@ -22,36 +22,42 @@ const (
 	typoClass
 )
 
+// The cost of a GIN scan grows with the square of its term count, which each reading language multiplies.
+const (
+	maxKeyCount      = 12
+	maxTypoTermCount = 500
+)
+
 // formatClassQueries returns one tsquery literal per match class. A document matches at most one.
 func formatClassQueries(query Query) []string {
-	scopes := make([]string, len(query.Languages))
-	for index, language := range query.Languages {
-		scopes[index] = formatScope(language, query.Category)
-	}
-	scope := joinAny(quoteTerms(scopePrefix, scopes...)...)
-	exact := quoteTerm(exactPrefix + hashExactName(query.Text))
+	exact := query.matchAny(exactPrefix, hashExactName(query.Text))
+	classQueries := []string{exactClass: exact}
 
 	var nameClauses, summaryClauses, typoClauses []string
+	typoTermCount := 0
 	for _, key := range listQueryKeys(query.Text) {
-		nameTerm := quoteTerm(namePrefix + key)
-		nameClauses = append(nameClauses, nameTerm)
-		summaryClauses = append(summaryClauses, joinAny(nameTerm, quoteTerm(summaryPrefix+key)))
-		typoClauses = append(typoClauses, joinAny(append(quoteTerms(typoPrefix, listTypoVariants(key)...), nameTerm)...))
+		nameClause, variants := query.matchAny(namePrefix, key), listTypoVariants(key)
+		nameClauses = append(nameClauses, nameClause)
+		summaryClauses = append(summaryClauses, joinAny(nameClause, query.matchAny(summaryPrefix, key)))
+		typoClauses = append(typoClauses, joinAny(append(query.listTerms(typoPrefix, variants...), nameClause)...))
+		typoTermCount += len(variants) * len(query.Languages)
 	}
-	if len(nameClauses) == 0 {
-		return []string{joinAll(scope, exact)}
+	if len(nameClauses) > 0 {
+		name, summary := joinAll(nameClauses...), joinAll(summaryClauses...)
+		classQueries = append(classQueries, joinAll(name, "!"+exact), joinAll(summary, "!"+name, "!"+exact))
+		if typoTermCount > 0 && typoTermCount <= maxTypoTermCount {
+			classQueries = append(classQueries, joinAll(joinAll(typoClauses...), "!"+summary, "!"+exact))
+		}
 	}
-
-	name, summary, typo := joinAll(nameClauses...), joinAll(summaryClauses...), joinAll(typoClauses...)
-	return []string{
-		exactClass:   joinAll(scope, exact),
-		nameClass:    joinAll(scope, name, "!"+exact),
-		summaryClass: joinAll(scope, summary, "!"+name, "!"+exact),
-		typoClass:    joinAll(scope, typo, "!"+summary, "!"+exact),
+	if query.Category != "" {
+		for class, classQuery := range classQueries {
+			classQueries[class] = joinAll(classQuery, query.matchAny(categoryPrefix, query.Category))
+		}
 	}
+	return classQueries
 }
 
-// listQueryKeys returns the distinct words and bigrams of text. A match contains all of them.
+// listQueryKeys returns the distinct ones among the first words and bigrams of text. A match contains all of them.
 func listQueryKeys(text string) []string {
 	var keys []string
 	for _, token := range splitTokens(text) {
@@ -61,14 +67,22 @@ func listQueryKeys(text string) []string {
 			keys = append(keys, truncateWord(token.text))
 		}
 	}
+	keys = keys[:min(len(keys), maxKeyCount)]
 	slices.Sort(keys)
 	return slices.Compact(keys)
 }
 
-func quoteTerms(prefix string, values ...string) []string {
-	terms := make([]string, len(values))
-	for index, value := range values {
-		terms[index] = quoteTerm(prefix + value)
+// matchAny returns a clause that matches value in any of the query's languages.
+func (query Query) matchAny(prefix, value string) string {
+	return joinAny(query.listTerms(prefix, value)...)
+}
+
+func (query Query) listTerms(prefix string, values ...string) []string {
+	var terms []string
+	for _, language := range query.Languages {
+		for _, value := range values {
+			terms = append(terms, quoteTerm(language, prefix+value))
+		}
 	}
 	return terms
 }

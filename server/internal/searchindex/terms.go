@@ -8,13 +8,14 @@ import (
 	"unicode/utf8"
 )
 
-// Every term starts with a prefix that identifies what it matches.
+// A term is a language code, a prefix that identifies what it matches, and a value. A separate term
+// for the language would make every search read a list of up to half the documents.
 const (
-	scopePrefix   = "l:"
-	exactPrefix   = "x:"
-	namePrefix    = "n:"
-	summaryPrefix = "s:"
-	typoPrefix    = "t:"
+	categoryPrefix = "c:"
+	exactPrefix    = "x:"
+	namePrefix     = "n:"
+	summaryPrefix  = "s:"
+	typoPrefix     = "t:"
 )
 
 const (
@@ -32,11 +33,6 @@ func (terms termSet) add(prefix string, values ...string) {
 	for _, value := range values {
 		terms[prefix+value] = struct{}{}
 	}
-}
-
-// addScope makes the document match searches in the language, with or without the category.
-func (terms termSet) addScope(language, category string) {
-	terms.add(scopePrefix, formatScope(language, ""), formatScope(language, category))
 }
 
 func (terms termSet) addExactName(name string) {
@@ -69,22 +65,20 @@ func (terms termSet) addSummary(summary string) {
 	}
 }
 
-// formatVector returns the terms as a tsvector literal.
-func (terms termSet) formatVector() string {
+// formatVector returns a tsvector literal that has every term in each of the languages.
+func (terms termSet) formatVector(languages ...string) string {
 	var literal strings.Builder
-	for term := range terms {
-		literal.WriteString(quoteTerm(term))
-		literal.WriteByte(' ')
+	for _, language := range languages {
+		for term := range terms {
+			literal.WriteString(quoteTerm(language, term))
+			literal.WriteByte(' ')
+		}
 	}
 	return literal.String()
 }
 
-func quoteTerm(term string) string {
-	return "'" + term + "'"
-}
-
-func formatScope(language, category string) string {
-	return language + "/" + category
+func quoteTerm(language, term string) string {
+	return "'" + language + term + "'"
 }
 
 // hashExactName identifies a whole name, ignoring its punctuation unless it contains nothing else.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"talewick/server/api"
+	"talewick/server/internal/database"
 	"talewick/server/internal/model"
 )
 
@@ -69,11 +70,17 @@ func (r WorkRow) ToSummary() api.WorkSummary {
 	}
 }
 
-// ToSummaries converts rows to their API form. The result is never nil, so it encodes as a JSON array.
-func ToSummaries(rows []WorkRow) []api.WorkSummary {
-	summaries := make([]api.WorkSummary, len(rows))
-	for index, row := range rows {
-		summaries[index] = row.ToSummary()
+// ListSummaryTargets returns the scan targets of WorkColumns.
+func ListSummaryTargets(work *api.WorkSummary) []any {
+	return []any{
+		&work.ID, &work.Title, &work.Summary, &work.Category, &work.Language, &work.ContentRating,
+		(*model.TextArray[api.Warning])(&work.Warnings), &work.CoverKey, &work.Completion, &work.RatingSum, &work.RatingCount, &work.SaveCount,
+		&work.ChapterCount, &work.WordCount, &work.FirstPublishedAt,
+		&work.LastChapterPublishedAt, &work.Author.ID, &work.Author.Handle, &work.Author.DisplayName,
 	}
-	return summaries
+}
+
+// ScanSummaries runs a query that selects WorkColumns.
+func ScanSummaries(query *gorm.DB) ([]api.WorkSummary, error) {
+	return database.ScanRows(query, ListSummaryTargets)
 }

@@ -21,17 +21,17 @@ const pageRowLimit = pagination.PageSize + 1
 // workOrder sorts works by a time, newest first, with the id breaking ties.
 type workOrder struct {
 	column  string
-	getTime func(catalog.WorkRow) time.Time
+	getTime func(api.WorkSummary) time.Time
 }
 
 var (
 	newOrder = workOrder{
 		column:  "works.first_published_at",
-		getTime: func(row catalog.WorkRow) time.Time { return row.FirstPublishedAt },
+		getTime: func(work api.WorkSummary) time.Time { return work.FirstPublishedAt },
 	}
 	updatedOrder = workOrder{
 		column:  "works.last_chapter_published_at",
-		getTime: func(row catalog.WorkRow) time.Time { return row.LastChapterPublishedAt },
+		getTime: func(work api.WorkSummary) time.Time { return work.LastChapterPublishedAt },
 	}
 )
 
@@ -114,12 +114,12 @@ func (order workOrder) sortAfter(query *gorm.DB, after *pagination.TimeKey) *gor
 
 // readPage runs a query that selects catalog.WorkColumns.
 func (order workOrder) readPage(query *gorm.DB, after *pagination.TimeKey) (api.WorkSummaryList, error) {
-	var rows []catalog.WorkRow
-	if err := order.limitToPage(query, after).Scan(&rows).Error; err != nil {
+	works, err := catalog.ScanSummaries(order.limitToPage(query, after))
+	if err != nil {
 		return api.WorkSummaryList{}, fmt.Errorf("list works by %s: %w", order.column, err)
 	}
-	page, nextPage := pagination.SplitPage(rows, pagination.PageSize, func(row catalog.WorkRow) pagination.TimeKey {
-		return pagination.TimeKey{At: order.getTime(row), ID: row.ID}
+	page, nextPage := pagination.SplitPage(works, pagination.PageSize, func(work api.WorkSummary) pagination.TimeKey {
+		return pagination.TimeKey{At: order.getTime(work), ID: work.ID}
 	})
-	return api.WorkSummaryList{Items: catalog.ToSummaries(page), NextPage: nextPage}, nil
+	return api.WorkSummaryList{Items: page, NextPage: nextPage}, nil
 }

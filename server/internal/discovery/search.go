@@ -68,18 +68,17 @@ type searchResults = map[uuid.UUID]api.SearchResult
 
 // loadWorkResults returns the works among ids that are within workScopes.
 func loadWorkResults(db *gorm.DB, workScopes []access.Scope, ids []uuid.UUID) (searchResults, error) {
-	var rows []catalog.WorkRow
-	err := catalog.SelectWorks(db).Scopes(workScopes...).Where("works.id = ANY(?::uuid[])", formatIDs(ids)).Scan(&rows).Error
+	works, err := catalog.ScanSummaries(catalog.SelectWorks(db).Scopes(workScopes...).Where("works.id = ANY(?::uuid[])", model.NewIDArray(ids)))
 	if err != nil {
 		return nil, fmt.Errorf("load %d candidate works: %w", len(ids), err)
 	}
-	results := make(searchResults, len(rows))
-	for _, row := range rows {
+	results := make(searchResults, len(works))
+	for _, work := range works {
 		var result api.SearchResult
-		if err := result.FromWorkSummary(row.ToSummary()); err != nil {
-			return nil, fmt.Errorf("encode work %s: %w", row.ID, err)
+		if err := result.FromWorkSummary(work); err != nil {
+			return nil, fmt.Errorf("encode work %s: %w", work.ID, err)
 		}
-		results[row.ID] = result
+		results[work.ID] = result
 	}
 	return results, nil
 }
@@ -90,7 +89,7 @@ func loadAuthorResults(db *gorm.DB, workScopes []access.Scope, ids []uuid.UUID) 
 	anyWork := db.Table("works").Select("1").Scopes(workScopes...).Where("works.author_id = users.id").Limit(1)
 	var authors []api.AuthorSummary
 	err := db.Table("users").Select(authorSummaryColumns).Joins("CROSS JOIN LATERAL (?) AS any_work", anyWork).
-		Where("users.id = ANY(?::uuid[])", formatIDs(ids)).Scan(&authors).Error
+		Where("users.id = ANY(?::uuid[])", model.NewIDArray(ids)).Scan(&authors).Error
 	if err != nil {
 		return nil, fmt.Errorf("load %d candidate authors: %w", len(ids), err)
 	}
@@ -103,9 +102,4 @@ func loadAuthorResults(db *gorm.DB, workScopes []access.Scope, ids []uuid.UUID) 
 		results[author.ID] = result
 	}
 	return results, nil
-}
-
-// formatIDs returns ids as one array parameter, so that every batch size shares a prepared statement.
-func formatIDs(ids []uuid.UUID) model.TextArray[string] {
-	return uuid.UUIDs(ids).Strings()
 }

@@ -24,26 +24,20 @@ func selectChapterWithWork(db *gorm.DB, chapterID uuid.UUID) *gorm.DB {
 
 // GetChapter returns the published copy of a chapter, or 304 if the client already has it.
 func (h *Handler) GetChapter(ctx context.Context, request api.GetChapterRequestObject) (api.GetChapterResponseObject, error) {
-	var row struct {
-		api.Chapter
-		Availability api.Availability
-	}
-	err := selectChapterWithWork(h.db.WithContext(ctx), request.ID).
-		Select(catalog.ChapterColumns + ", " + access.BuildAvailabilityColumn(access.GetViewer(ctx)) + " AS availability").
-		Scan(&row).Error
+	row, err := h.chaptersByIsAdult[access.GetViewer(ctx).IsAdult].Load(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	if err := access.RequireAvailable(row.Availability); err != nil {
+	if err := access.RequireAvailable(row.availability); err != nil {
 		return nil, err
 	}
 
-	etag := `"` + row.ContentHash + `"`
+	etag := `"` + row.chapter.ContentHash + `"`
 	if request.Params.IfNoneMatch != nil && strings.Contains(*request.Params.IfNoneMatch, etag) {
 		return api.GetChapter304Response{}, nil
 	}
 	return api.GetChapter200JSONResponse{
-		Body:    row.Chapter,
+		Body:    row.chapter,
 		Headers: api.GetChapter200ResponseHeaders{ETag: etag, CacheControl: revalidateAlways},
 	}, nil
 }

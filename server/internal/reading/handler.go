@@ -9,11 +9,13 @@ import (
 
 // Handler implements the operations tagged "reading".
 type Handler struct {
-	db    *gorm.DB
-	clock clock.Clock
+	db                *gorm.DB
+	clock             clock.Clock
+	chaptersByIsAdult map[bool]*chapterLoader
 }
 
 // NewHandler returns a Handler on db.
 func NewHandler(db *gorm.DB, clock clock.Clock) *Handler {
-	return &Handler{db: db, clock: clock}
+	loaders := map[bool]*chapterLoader{false: newChapterLoader(db, false), true: newChapterLoader(db, true)}
+	return &Handler{db: db, clock: clock, chaptersByIsAdult: loaders}
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"talewick/server/internal/database"
 	"talewick/server/internal/model"
 )
 
@@ -34,6 +35,10 @@ type Position struct {
 	ID         uuid.UUID
 	// HasNameMatch reports that a result up to this position matched a name without a typo.
 	HasNameMatch bool
+}
+
+func (position *Position) listTargets() []any {
+	return []any{&position.MatchClass, &position.Tier, &position.Popularity, &position.ID}
 }
 
 // Match is one search result.
@@ -86,12 +91,11 @@ type candidateScan[Row any] struct {
 func (scan *candidateScan[Row]) collectMatches(classQueries []string) error {
 	batchSize := firstBatchSize
 	for len(scan.matches) < scan.limit && int(scan.position.MatchClass) < len(classQueries) {
-		var candidates []Position
-		err := scan.db.Raw(
+		candidates, err := database.ScanRows(scan.db.Raw(
 			"SELECT * FROM find_search_candidates(?::text::regclass, ?::text[]::tsquery[], ?, ?, ?, ?, ?)",
 			string(scan.table), model.TextArray[string](classQueries),
 			scan.position.MatchClass, scan.position.Tier, scan.position.Popularity, scan.position.ID, batchSize,
-		).Scan(&candidates).Error
+		), (*Position).listTargets)
 		if err != nil {
 			return fmt.Errorf("find candidates in %s: %w", scan.table, err)
 		}

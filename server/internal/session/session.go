@@ -4,8 +4,6 @@ package session
 
 import (
 	"context"
-	"database/sql"
-	"errors"
 	"fmt"
 	"time"
 
@@ -15,6 +13,7 @@ import (
 
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
+	"talewick/server/internal/batch"
 	"talewick/server/internal/clock"
 	"talewick/server/internal/model"
 )
@@ -22,26 +21,22 @@ import (
 // Lifetime is how long a session lasts after sign-in or its latest renewal.
 const Lifetime = 60 * 24 * time.Hour
 
-// Every request runs this query, so it is scanned by hand. The users columns are NULL before onboarding.
-const selectViewerSQL = `
-	SELECT sessions.account_id, users.id, users.birth_date, coalesce(users.role, ''), users.pro_until,
-		users.reading_languages, users.hidden_warnings, users.hide_mature IS TRUE
-	FROM sessions LEFT JOIN users ON users.auth_id = sessions.account_id
-	WHERE sessions.id = $1`
-
 // Manager creates, renews, checks and revokes sessions.
 type Manager struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	secret []byte
-	parser *jwt.Parser
+	db      *gorm.DB
+	clock   clock.Clock
+	secret  []byte
+	parser  *jwt.Parser
+	viewers *batch.Loader[uuid.UUID, access.Viewer]
 }
 
 // NewManager returns a manager that signs tokens with secret.
 func NewManager(db *gorm.DB, clock clock.Clock, secret string) *Manager {
 	parser := jwt.NewParser(
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now))
-	return &Manager{db: db, clock: clock, secret: []byte(secret), parser: parser}
+	manager := &Manager{db: db, clock: clock, secret: []byte(secret), parser: parser}
+	manager.viewers = batch.NewLoader(manager.loadViewers)
+	return manager
 }
 
 // Create starts a session in the caller's transaction and returns its token.
@@ -72,7 +67,7 @@ func (m *Manager) PurgeExpired(ctx context.Context) error {
 	return m.db.WithContext(ctx).Where("expires_at <= ?", m.clock.Now()).Delete(&model.Session{}).Error
 }
 
-// Authenticate returns the viewer of token, in one query. A database failure is not an unauthenticated
+// Authenticate returns the viewer of token. A database failure is not an unauthenticated
 // error, because the app signs the user out on that.
 func (m *Manager) Authenticate(ctx context.Context, token string) (access.Viewer, error) {
 	sessionID, err := m.parseToken(token)
@@ -80,20 +75,11 @@ func (m *Manager) Authenticate(ctx context.Context, token string) (access.Viewer
 		return access.Viewer{}, apperror.New(apperror.CodeUnauthenticated, "the session token is missing, invalid or expired")
 	}
 
-	var user model.User
-	var birthDate sql.NullTime
-	err = m.db.ConnPool.QueryRowContext(ctx, selectViewerSQL, sessionID).Scan(&user.AuthID, &user.ID, &birthDate,
-		&user.Role, &user.ProUntil, &user.ReadingLanguages, &user.HiddenWarnings, &user.HideMature)
-	switch {
-	case errors.Is(err, sql.ErrNoRows):
+	viewer, err := m.viewers.Load(ctx, sessionID)
+	if err == nil && viewer.SessionID == uuid.Nil {
 		return access.Viewer{}, apperror.New(apperror.CodeUnauthenticated, "the session was revoked")
-	case err != nil:
-		return access.Viewer{}, fmt.Errorf("load session: %w", err)
-	case !birthDate.Valid:
-		return access.Viewer{SessionID: sessionID, AccountID: user.AuthID}, nil
 	}
-	user.BirthDate = birthDate.Time
-	return access.NewViewer(sessionID, user, m.clock.Now()), nil
+	return viewer, err
 }
 
 func (m *Manager) signToken(sessionID uuid.UUID, expiresAt time.Time) (string, error) {

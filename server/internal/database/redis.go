@@ -13,5 +13,7 @@ func OpenRedis(url string) (*redis.Client, error) {
 		// The parse error can contain the password.
 		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
 	}
+	// By default, a command to an unresponsive server outlasts its context's deadline.
+	options.ContextTimeoutEnabled = true
 	return redis.NewClient(options), nil
 }

@@ -10,7 +10,7 @@ import (
 	"talewick/server/internal/clock"
 )
 
-// The next attempt is scheduled before the current one starts, which also keeps other instances off the row.
+// The next attempt is scheduled before the current one starts, so no other instance leases the row meanwhile.
 // The delay doubles from one minute to 64 minutes.
 const leaseRowSQL = `
 	UPDATE @table SET

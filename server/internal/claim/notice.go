@@ -13,7 +13,7 @@ import (
 	"talewick/server/internal/mail"
 )
 
-// An account that signed in with an unvouched address has no email, and sees the decision in the app only.
+// An account whose identity provider did not verify its address has no email, and sees the decision in the app only.
 const insertNoticeSQL = `
 	INSERT INTO claim_notices (account_id, recipient, subject, text, attempt_at)
 	SELECT accounts.id, accounts.email, ?, ?, ?

@@ -10,6 +10,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+
+	"talewick/server/api"
 )
 
 // ChannelName is the Redis channel that every instance subscribes to.
@@ -22,11 +24,11 @@ type Type string
 
 // The types of event that a domain can publish.
 const (
-	ChapterEdited    Type = "chapter_edited"
-	ChapterPublished Type = "chapter_published"
-	ClaimChanged     Type = "claim_changed"
-	ScheduleChanged  Type = "schedule_changed"
-	WorkUnavailable  Type = "work_unavailable"
+	ChapterEdited    = Type(api.LiveEventTypeChapterEdited)
+	ChapterPublished = Type(api.LiveEventTypeChapterPublished)
+	ClaimChanged     = Type(api.LiveEventTypeClaimChanged)
+	ScheduleChanged  = Type(api.LiveEventTypeScheduleChanged)
+	WorkUnavailable  = Type(api.LiveEventTypeWorkUnavailable)
 )
 
 // SessionRevoked makes the recipients' sockets check their sessions. It is not sent to clients.

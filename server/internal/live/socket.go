@@ -6,6 +6,7 @@ import (
 
 	"github.com/gorilla/websocket"
 
+	"talewick/server/api"
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
 	"talewick/server/internal/events"
@@ -22,7 +23,7 @@ const (
 )
 
 // readyEvent tells the client that it is authenticated and should refetch what it missed.
-var readyEvent = events.Event{Type: "ready"}
+var readyEvent = events.Event{Type: events.Type(api.LiveEventTypeReady)}
 
 // socket is one client's connection. Only serveSocket's goroutine writes messages to it.
 type socket struct {
@@ -89,7 +90,7 @@ func (h *Handler) writeEvents(ctx context.Context, socket *socket) {
 	}
 }
 
-// checkSession closes the socket unless its session is valid. A database outage gets a code that invites a retry.
+// checkSession closes the socket unless its session is valid. A database outage gets a close code on which the client reconnects.
 func (h *Handler) checkSession(ctx context.Context, socket *socket) (viewer access.Viewer, ok bool) {
 	viewer, err := h.sessions.Authenticate(ctx, socket.token)
 	if apperror.HasCode(err, apperror.CodeUnauthenticated) {
@@ -100,7 +101,7 @@ func (h *Handler) checkSession(ctx context.Context, socket *socket) (viewer acce
 	return viewer, err == nil
 }
 
-// enqueueEvent never blocks. It disconnects a client that has fallen behind, which refetches when it reconnects.
+// enqueueEvent never blocks. It disconnects a client whose buffer is full; the client refetches when it reconnects.
 func (s *socket) enqueueEvent(event events.Event) {
 	select {
 	case s.pending <- event:

@@ -1,0 +1,44 @@
+package main
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"talewick/server/dev/bench/load"
+)
+
+const (
+	claimStatement  = "This statement is long enough for a claim."
+	takedownSubject = "Your work was taken down"
+)
+
+// takeDownWork publishes a new author's work, reports it and has the moderator take it down.
+func (c *client) takeDownWork() {
+	work, claimID := c.publishWork(c.signUp()), uuid.New()
+	c.token = c.works[0].author.token
+	c.send("POST /claims", load.Object{"id": claimID, "kind": "spam", "workId": work.id, "description": claimStatement})
+
+	c.token = c.moderator.token
+	// The repeat of a decision whose response was lost gets 409.
+	for !c.sendOnce("POST /claims/{}/decision", load.Object{"action": "take_down", "reason": claimStatement}, claimID) {
+		c.acceptsConflict = true
+	}
+	c.acceptsConflict = false
+
+	c.expectRows(c.checks.takedowns, 1, "claims", columns{"id": claimID, "state": "taken_down"})
+	c.expectRows(c.checks.takedowns, 1, "works", columns{"id": work.id, "visibility": "taken_down"})
+	c.expectRows(c.checks.takedowns, 1, "publication_records", columns{"work_id": work.id, "action": "takedown"})
+	c.expect(c.checks.takedowns, func(ctx context.Context) error { return c.requireNoticeQueuedOrSent(ctx, work.author.email) })
+}
+
+// requireNoticeQueuedOrSent accepts a queued notice, because the retry of an interrupted delivery is due after the run.
+// It reads the queue first, since a notice is deleted only after it was sent.
+func (s *scenario) requireNoticeQueuedOrSent(ctx context.Context, email string) error {
+	queuedCount, err := s.countRows(ctx, "claim_notices", columns{"recipient": email})
+	if err == nil && queuedCount+s.cluster.mailbox.CountMessages(email, takedownSubject) == 0 {
+		return fmt.Errorf("the notice to %s is neither queued nor sent", email)
+	}
+	return err
+}

@@ -1,0 +1,36 @@
+package main
+
+import (
+	"bytes"
+	"image"
+	"image/png"
+	"mime/multipart"
+	"time"
+
+	"talewick/server/dev/bench/load"
+)
+
+// coverInterval keeps the resizing of covers from occupying a core.
+const coverInterval = 500 * time.Millisecond
+
+// attachCover uploads a cover for a new author's work.
+func (c *client) attachCover() {
+	workID := c.publishWork(c.signUp()).id
+	c.send("POST /covers", buildCoverUpload())
+	var cover struct{ CoverKey string }
+	c.decode(&cover)
+	c.expectSuccess(c.checks.covers, "GET /covers/{}", cover.CoverKey)
+	c.send("PATCH /works/{}", load.Object{"coverKey": cover.CoverKey}, workID)
+	c.expectRows(c.checks.covers, 1, "works", columns{"id": workID, "cover_key": cover.CoverKey})
+	_ = sleep(c.ctx, coverInterval)
+}
+
+// buildCoverUpload ignores the writers' errors, because a bytes.Buffer returns none.
+func buildCoverUpload() load.RawBody {
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	file, _ := form.CreateFormFile("file", "cover.png")
+	_ = png.Encode(file, image.NewGray(image.Rect(0, 0, 200, 300)))
+	_ = form.Close()
+	return load.RawBody{ContentType: form.FormDataContentType(), Content: body.Bytes()}
+}

@@ -86,15 +86,20 @@ func (b *Bus) Run(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case message := <-b.pending:
-			if err := b.send(ctx, message); err != nil {
-				b.logger.Warn("event not published", "type", message.Event.Type, "error", err)
+			// The messages that arrived during the previous round trip share the next one.
+			messages := []Message{message}
+			for range len(b.pending) {
+				messages = append(messages, <-b.pending)
+			}
+			if err := b.publishMessages(ctx, messages); err != nil {
+				b.logger.Warn("events not published", "count", len(messages), "error", err)
 			}
 		}
 	}
 }
 
-func (b *Bus) send(ctx context.Context, message Message) error {
-	payload, err := json.Marshal(message)
+func (b *Bus) publishMessages(ctx context.Context, messages []Message) error {
+	payload, err := json.Marshal(messages)
 	if err != nil {
 		return err
 	}
@@ -107,11 +112,13 @@ func (b *Bus) Subscribe(ctx context.Context, handle func(context.Context, Messag
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 
 	for received := range subscription.Channel() {
-		var message Message
-		if err := json.Unmarshal([]byte(received.Payload), &message); err != nil {
-			b.logger.Warn("event not decoded", "error", err)
+		var messages []Message
+		if err := json.Unmarshal([]byte(received.Payload), &messages); err != nil {
+			b.logger.Warn("events not decoded", "error", err)
 			continue
 		}
-		handle(ctx, message)
+		for _, message := range messages {
+			handle(ctx, message)
+		}
 	}
 }

@@ -1,4 +1,4 @@
-FROM golang:1.26 AS build
+FROM golang:1.26.8 AS build
 WORKDIR /src
 COPY go.mod go.sum ./
 RUN go mod download
@@ -12,7 +12,7 @@ FROM debian:stable-slim
 # SMTP, S3 and the identity providers are reached over TLS.
 COPY --from=build /etc/ssl/certs/ca-certificates.crt /etc/ssl/certs/
 COPY --from=build /talewick /usr/local/bin/talewick
-USER nobody
+USER 65534
 EXPOSE 8080
 ENTRYPOINT ["talewick"]
 CMD ["serve"]

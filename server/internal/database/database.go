@@ -43,6 +43,8 @@ func Open(config Config, clock clock.Clock) (*gorm.DB, error) {
 		return nil, err
 	}
 	connectionConfig.RuntimeParams["statement_timeout"] = strconv.FormatInt(config.StatementTimeout.Milliseconds(), 10)
+	// This releases the locks of an instance whose host vanished.
+	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "5min"
 	// Compiling a statement takes longer than any request's query runs, and one high cost estimate triggers it.
 	connectionConfig.RuntimeParams["jit"] = "off"
 	// Planning a request's query takes longer than running it, so each connection plans a statement once.

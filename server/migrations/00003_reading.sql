@@ -45,12 +45,13 @@ CREATE TABLE read_events (
 CREATE INDEX read_events_reader_idx ON read_events (reader_id, work_id, chapter_id);
 CREATE INDEX read_events_work_id_idx ON read_events (work_id);
 
--- Analytics reads these totals instead of counting read_events.
-CREATE TABLE daily_read_totals (
-    work_id    uuid NOT NULL REFERENCES works ON DELETE CASCADE,
-    day        date NOT NULL,
-    read_count integer NOT NULL,
-    PRIMARY KEY (work_id, day)
+-- Analytics reads these totals instead of counting read_events. read_counts is indexed by the day of the month,
+-- so that a 90-day report and its previous period read 7 rows per work instead of 180.
+CREATE TABLE monthly_read_totals (
+    work_id     uuid NOT NULL REFERENCES works ON DELETE CASCADE,
+    month       date NOT NULL CHECK (extract(day FROM month) = 1),
+    read_counts integer[] NOT NULL DEFAULT array_fill(0, ARRAY[31]),
+    PRIMARY KEY (work_id, month)
 );
 
 CREATE TABLE chapter_read_totals (
@@ -60,10 +61,18 @@ CREATE TABLE chapter_read_totals (
 
 -- +goose StatementBegin
 CREATE FUNCTION count_reads() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    reads record;
 BEGIN
-    INSERT INTO daily_read_totals AS totals
-    SELECT work_id, day, count(*) FROM inserted_reads GROUP BY work_id, day
-    ON CONFLICT (work_id, day) DO UPDATE SET read_count = totals.read_count + excluded.read_count;
+    FOR reads IN
+        SELECT work_id, date_trunc('month', day)::date AS month, extract(day FROM day)::integer AS day_of_month,
+            count(*) AS read_count
+        FROM inserted_reads GROUP BY work_id, day
+    LOOP
+        INSERT INTO monthly_read_totals (work_id, month) VALUES (reads.work_id, reads.month) ON CONFLICT DO NOTHING;
+        UPDATE monthly_read_totals SET read_counts[reads.day_of_month] = read_counts[reads.day_of_month] + reads.read_count
+        WHERE work_id = reads.work_id AND month = reads.month;
+    END LOOP;
 
     INSERT INTO chapter_read_totals AS totals
     SELECT chapter_id, count(*) FROM inserted_reads GROUP BY chapter_id
@@ -115,5 +124,5 @@ CREATE TRIGGER count_saves AFTER INSERT OR DELETE ON library_entries
     FOR EACH ROW EXECUTE FUNCTION count_saves();
 
 -- +goose Down
-DROP TABLE chapter_read_totals, daily_read_totals, read_events, ratings, reading_progress, library_entries;
+DROP TABLE chapter_read_totals, monthly_read_totals, read_events, ratings, reading_progress, library_entries;
 DROP FUNCTION count_saves, count_ratings, add_rating_to_counters, count_reads;

@@ -104,6 +104,31 @@ func TestPreviousPeriodIsTheWindowBeforeTheCurrentOne(t *testing.T) {
 	assert.Equal(t, 2, report.PreviousReadCount)
 }
 
+func TestDailyReadsKeepTheirDatesAcrossMonths(t *testing.T) {
+	f := newFixture(t)
+	for _, daysAgo := range []int{14, 15, 15, 46} {
+		f.insertRead(f.chapter, daysAgo)
+	}
+
+	readCounts := map[string]int{}
+	for _, day := range f.getReport(90).Days {
+		if day.ReadCount > 0 {
+			readCounts[day.Day.String()] = day.ReadCount
+		}
+	}
+
+	assert.Equal(t, map[string]int{"2026-06-01": 1, "2026-05-31": 2, "2026-04-30": 1}, readCounts)
+}
+
+func TestAuthorWithoutWorksGetsAnEmptyHistogram(t *testing.T) {
+	author := testutil.NewServer(t).CreateUser(withPro)
+
+	histogram := testutil.Decode[api.Analytics](author.Get("/me/analytics?windowDays=7")).RatingHistogram
+
+	require.Len(t, histogram, 10)
+	assert.Equal(t, api.RatingBucket{Stars: 5}, histogram[9])
+}
+
 func TestHistogramCountsEachReadersCurrentRating(t *testing.T) {
 	f := newFixture(t)
 	first, second := f.insertRead(f.chapter, 0), f.insertRead(f.chapter, 0)

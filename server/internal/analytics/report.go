@@ -1,19 +1,20 @@
 package analytics
 
 import (
+	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
-	"github.com/oapi-codegen/runtime/types"
 	"gorm.io/gorm"
 
 	"talewick/server/api"
 	"talewick/server/internal/catalog"
+	"talewick/server/internal/database"
 )
 
 const (
-	day               = 24 * time.Hour
 	ratingBucketCount = 10
 	starsPerBucket    = 0.5
 )
@@ -29,68 +30,32 @@ func buildReport(works *gorm.DB, now time.Time, windowDays int) (report api.Anal
 }
 
 func addCounters(report *api.Analytics, works *gorm.DB) (workCount int, err error) {
-	var rows []struct {
-		SaveCount       int
-		RatingSum       float64
-		RatingCount     int
-		RatingHistogram pq.Int32Array `gorm:"type:integer[]"`
+	var ratingCounts pq.Int64Array
+	err = works.Select(`count(*), coalesce(sum(save_count), 0), coalesce(sum(rating_sum), 0), coalesce(sum(rating_count), 0), `+
+		buildElementSums("rating_histogram", ratingBucketCount)).
+		Row().Scan(&workCount, &report.SaveCount, &report.RatingSum, &report.RatingCount, &ratingCounts)
+	for index, ratingCount := range ratingCounts {
+		bucket := api.RatingBucket{Stars: float64(index+1) * starsPerBucket, RatingCount: int(ratingCount)}
+		report.RatingHistogram = append(report.RatingHistogram, bucket)
 	}
-	if err := works.Select("save_count, rating_sum, rating_count, rating_histogram").Scan(&rows).Error; err != nil {
-		return 0, err
-	}
-
-	report.RatingHistogram = make([]api.RatingBucket, ratingBucketCount)
-	for index := range report.RatingHistogram {
-		report.RatingHistogram[index].Stars = float64(index+1) * starsPerBucket
-	}
-	for _, row := range rows {
-		report.SaveCount += row.SaveCount
-		report.RatingSum += row.RatingSum
-		report.RatingCount += row.RatingCount
-		for index, ratingCount := range row.RatingHistogram {
-			report.RatingHistogram[index].RatingCount += int(ratingCount)
-		}
-	}
-	return len(rows), nil
+	return workCount, err
 }
 
-func addDailyReads(report *api.Analytics, works *gorm.DB, now time.Time, windowDays int) error {
-	today := now.Truncate(day)
-	firstDay := today.AddDate(0, 0, 1-windowDays)
-	var totals []struct {
-		Day       time.Time
-		ReadCount int
+// buildElementSums returns an SQL aggregate that sums an array column element by element, which PostgreSQL lacks.
+func buildElementSums(column string, elementCount int) string {
+	sums := make([]string, elementCount)
+	for index := range sums {
+		sums[index] = fmt.Sprintf("coalesce(sum(%s[%d]), 0)", column, index+1)
 	}
-	err := works.Select("totals.day, sum(totals.read_count) AS read_count").
-		Joins("JOIN daily_read_totals AS totals ON totals.work_id = works.id").
-		Where("totals.day BETWEEN ? AND ?", firstDay.AddDate(0, 0, -windowDays), today).
-		Group("totals.day").
-		Scan(&totals).Error
-	if err != nil {
-		return err
-	}
-
-	report.Days = make([]api.DailyReads, windowDays)
-	for index := range report.Days {
-		report.Days[index].Day = types.Date{Time: firstDay.AddDate(0, 0, index)}
-	}
-	for _, total := range totals {
-		if total.Day.Before(firstDay) {
-			report.PreviousReadCount += total.ReadCount
-			continue
-		}
-		report.Days[total.Day.Sub(firstDay)/day].ReadCount = total.ReadCount
-		report.ReadCount += total.ReadCount
-	}
-	return nil
+	return "ARRAY[" + strings.Join(sums, ", ") + "]"
 }
 
 func listChapterReads(db *gorm.DB, workID uuid.UUID) ([]api.ChapterReads, error) {
-	chapters := []api.ChapterReads{}
-	err := catalog.SelectPublishedChapters(db, workID).
-		Select("chapters.id AS chapter_id, chapters.published_title AS title, coalesce(totals.read_count, 0) AS read_count").
+	query := catalog.SelectPublishedChapters(db, workID).
+		Select("chapters.id, chapters.published_title, coalesce(totals.read_count, 0)").
 		Joins("LEFT JOIN chapter_read_totals AS totals ON totals.chapter_id = chapters.id").
-		Order("chapters.index").
-		Scan(&chapters).Error
-	return chapters, err
+		Order("chapters.index")
+	return database.ScanRows(query, func(chapter *api.ChapterReads) []any {
+		return []any{&chapter.ChapterID, &chapter.Title, &chapter.ReadCount}
+	})
 }

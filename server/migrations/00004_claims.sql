@@ -6,7 +6,9 @@ CREATE TABLE claims (
     kind            text NOT NULL CHECK (kind IN ('copyright', 'wrong_rating', 'missing_warning', 'abuse', 'spam')),
     -- A report on an author has no work_id until a moderator takes one of the author's works down.
     is_about_author boolean NOT NULL,
-    work_id         uuid REFERENCES works ON DELETE SET NULL,
+    -- The check is deferred because deleting the author can update this row before work_id becomes NULL:
+    -- foreign keys act in the order of their creation, which restoring a dump changes.
+    work_id         uuid REFERENCES works ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
     author_id       uuid REFERENCES users ON DELETE SET NULL,
     claimant_id     uuid REFERENCES users ON DELETE SET NULL,
     description     text NOT NULL CHECK (char_length(description) BETWEEN 20 AND 5000),
@@ -49,6 +51,7 @@ CREATE TABLE claim_notices (
     attempt_at    timestamptz NOT NULL,
     attempt_count integer NOT NULL DEFAULT 0
 );
+CREATE INDEX claim_notices_account_id_idx ON claim_notices (account_id);
 CREATE INDEX claim_notices_attempt_at_idx ON claim_notices (attempt_at);
 
 -- +goose Down

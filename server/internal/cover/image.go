@@ -4,7 +4,7 @@ import (
 	"bytes"
 	"errors"
 	"image"
-	"image/color"
+	"image/draw"
 	"image/jpeg"
 
 	"github.com/disintegration/imaging"
@@ -36,8 +36,10 @@ func renderSizes(content []byte) (map[api.CoverSize][]byte, error) {
 	images := map[api.CoverSize][]byte{}
 	for size, width := range widths {
 		height := width * 3 / 2
-		// JPEG has no alpha channel, and transparent pixels would turn black.
-		opaque := imaging.OverlayCenter(imaging.New(width, height, color.White), imaging.Resize(cropped, width, height, imaging.CatmullRom), 1)
+		// JPEG has no alpha channel, and transparent pixels would turn black. jpeg.Encode has a fast path for RGBA.
+		opaque := image.NewRGBA(image.Rect(0, 0, width, height))
+		draw.Draw(opaque, opaque.Rect, image.White, image.Point{}, draw.Src)
+		draw.Draw(opaque, opaque.Rect, imaging.Resize(cropped, width, height, imaging.CatmullRom), image.Point{}, draw.Over)
 		var encoded bytes.Buffer
 		if err := jpeg.Encode(&encoded, opaque, &jpeg.Options{Quality: jpegQuality}); err != nil {
 			return nil, err

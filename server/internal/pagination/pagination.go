@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"talewick/server/internal/apperror"
 )
@@ -43,6 +44,18 @@ func DecodeToken[K any](token *string) (*K, error) {
 		return nil, apperror.InvalidField("page", "must be the nextPage token of a previous response")
 	}
 	return &key, nil
+}
+
+// SelectNewestFirst narrows query to the pageSize+1 rows that follow token, in descending order of a TimeKey's columns.
+func SelectNewestFirst(query *gorm.DB, timeColumn, idColumn string, token *string, pageSize int) (*gorm.DB, error) {
+	key, err := DecodeToken[TimeKey](token)
+	if err != nil {
+		return nil, err
+	}
+	if key != nil {
+		query = query.Where("("+timeColumn+", "+idColumn+") < (?, ?)", key.At, key.ID)
+	}
+	return query.Order(timeColumn + " DESC, " + idColumn + " DESC").Limit(pageSize + 1), nil
 }
 
 // SplitPage takes the result of a query for pageSize+1 rows. The extra row shows that a next page exists.

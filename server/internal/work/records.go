@@ -22,7 +22,8 @@ func (h *Handler) ListPublicationRecords(ctx context.Context, request api.ListPu
 	if err := h.requireWork(ctx, request.ID, authoredOrUnderReview); err != nil {
 		return nil, err
 	}
-	query, err := selectNewestFirst(db.Table("publication_records").Where("work_id = ?", request.ID), "at", "id", request.Params.Page)
+	query, err := pagination.SelectNewestFirst(
+		db.Table("publication_records").Where("work_id = ?", request.ID), "at", "id", request.Params.Page, pagination.PageSize)
 	if err != nil {
 		return nil, err
 	}

@@ -90,7 +90,8 @@ func (h *Handler) ListTrash(ctx context.Context, request api.ListTrashRequestObj
 			(SELECT coalesce(sum(word_count), 0) FROM chapters WHERE work_id = works.id AND deleted_at IS NULL) AS word_count`)
 	chapters := h.selectOwnChapters(ctx).Scopes(excludeTrashedWorks).Where("chapters.deleted_at > ?", cutoff).
 		Select("'chapter', chapters.id, chapters.title, work_id, works.title, chapters.deleted_at, word_count")
-	query, err := selectNewestFirst(db.Table("(? UNION ALL ?) AS items", works, chapters), "deleted_at", "id", request.Params.Page)
+	query, err := pagination.SelectNewestFirst(
+		db.Table("(? UNION ALL ?) AS items", works, chapters), "deleted_at", "id", request.Params.Page, pagination.PageSize)
 	if err != nil {
 		return nil, err
 	}

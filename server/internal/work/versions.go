@@ -42,7 +42,7 @@ func (h *Handler) ListChapterVersions(ctx context.Context, request api.ListChapt
 		return nil, err
 	}
 	query := h.db.WithContext(ctx).Table("chapter_versions").Select("id, title, word_count, reason, created_at").Where("chapter_id = ?", request.ID)
-	query, err := selectNewestFirst(query, "created_at", "id", request.Params.Page)
+	query, err := pagination.SelectNewestFirst(query, "created_at", "id", request.Params.Page, pagination.PageSize)
 	if err != nil {
 		return nil, err
 	}

@@ -4,10 +4,12 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
+	"talewick/server/internal/apperror"
 	"talewick/server/internal/model"
 )
 
@@ -24,16 +26,21 @@ func (h *Handler) SaveProgress(ctx context.Context, request api.SaveProgressRequ
 
 	// A chapter that was withdrawn while the reader was offline still marks how far they got.
 	var chapter struct {
+		WorkID       uuid.UUID
 		Index        int
 		Availability api.Availability
 	}
 	err := db.Table("chapters").
-		Select("chapters.index, "+access.BuildAvailabilityColumn(viewer)+" AS availability").
+		Select("chapters.work_id, chapters.index, "+access.BuildAvailabilityColumn(viewer)+" AS availability").
 		Joins("JOIN works ON works.id = chapters.work_id").
-		Where("chapters.id = ? AND works.id = ? AND chapters.published_at IS NOT NULL", body.ChapterID, body.WorkID).
+		Where("chapters.id = ? AND chapters.published_at IS NOT NULL", body.ChapterID).
 		Scan(&chapter).Error
 	if err != nil {
 		return nil, err
+	}
+	// As a condition of the query, workId would let PostgreSQL scan all of the work's chapters instead of the primary key.
+	if chapter.WorkID != body.WorkID {
+		return nil, apperror.NotFound("work")
 	}
 	if err := access.RequireAvailable(chapter.Availability); err != nil {
 		return nil, err

@@ -1127,26 +1127,12 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/SearchResult' } }
         nextPage: { type: string, nullable: true }
     WorkDetail:
+      x-go-type: workDetail
+      allOf: [{ $ref: '#/components/schemas/WorkSummary' }, { $ref: '#/components/schemas/WorkContents' }]
+    WorkContents:
       type: object
-      required: [id, title, summary, author, category, language, contentRating, warnings, coverKey, completion, ratingSum, ratingCount, saveCount, chapterCount, wordCount, firstPublishedAt, lastChapterPublishedAt, chapters, nextChapterAt, viewer]
+      required: [chapters, nextChapterAt, viewer]
       properties:
-        id: { type: string, format: uuid }
-        title: { type: string }
-        summary: { type: string }
-        author: { $ref: '#/components/schemas/Author' }
-        category: { $ref: '#/components/schemas/Category' }
-        language: { $ref: '#/components/schemas/Language' }
-        contentRating: { $ref: '#/components/schemas/ContentRating' }
-        warnings: { type: array, items: { $ref: '#/components/schemas/Warning' } }
-        coverKey: { type: string, nullable: true }
-        completion: { $ref: '#/components/schemas/Completion' }
-        ratingSum: { type: number, format: double }
-        ratingCount: { type: integer }
-        saveCount: { type: integer }
-        chapterCount: { type: integer }
-        wordCount: { type: integer }
-        firstPublishedAt: { type: string, format: date-time }
-        lastChapterPublishedAt: { type: string, format: date-time }
         chapters: { type: array, items: { $ref: '#/components/schemas/ChapterSummary' } }
         nextChapterAt: { type: string, format: date-time, nullable: true, description: 'When the next scheduled chapter is due' }
         viewer: { $ref: '#/components/schemas/WorkViewerState' }
@@ -1300,26 +1286,12 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/OwnWork' } }
         nextPage: { type: string, nullable: true }
     OwnWorkDetail:
+      x-go-type: ownWorkDetail
+      allOf: [{ $ref: '#/components/schemas/OwnWork' }, { $ref: '#/components/schemas/OwnWorkContents' }]
+    OwnWorkContents:
       type: object
-      required: [id, title, summary, category, language, contentRating, warnings, coverKey, completion, visibility, firstPublishedAt, createdAt, updatedAt, chapterCount, wordCount, changeToken, takedown, chapters]
+      required: [chapters]
       properties:
-        id: { type: string, format: uuid }
-        title: { type: string }
-        summary: { type: string }
-        category: { allOf: [{ $ref: '#/components/schemas/Category' }], nullable: true }
-        language: { allOf: [{ $ref: '#/components/schemas/Language' }], nullable: true }
-        contentRating: { allOf: [{ $ref: '#/components/schemas/ContentRating' }], nullable: true }
-        warnings: { type: array, items: { $ref: '#/components/schemas/Warning' } }
-        coverKey: { type: string, nullable: true }
-        completion: { $ref: '#/components/schemas/Completion' }
-        visibility: { $ref: '#/components/schemas/Visibility' }
-        firstPublishedAt: { type: string, format: date-time, nullable: true }
-        createdAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time }
-        chapterCount: { type: integer }
-        wordCount: { type: integer }
-        changeToken: { type: string, description: 'Differs whenever the work or one of its chapters has changed' }
-        takedown: { allOf: [{ $ref: '#/components/schemas/Takedown' }], nullable: true }
         chapters: { type: array, items: { $ref: '#/components/schemas/OwnChapterSummary' } }
     Takedown:
       type: object

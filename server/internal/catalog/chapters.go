@@ -6,6 +6,7 @@ import (
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
+	"talewick/server/internal/database"
 )
 
 // ChapterColumns is the select list that scans a chapter's published copy into an api.Chapter.
@@ -20,10 +21,10 @@ func SelectPublishedChapters(db *gorm.DB, workID uuid.UUID) *gorm.DB {
 // ListChapterSummaries returns the published chapters of a work in reading order, without bodies.
 // published_at is NULL for a chapter that no reader could see yet, which only a moderator's query reaches.
 func ListChapterSummaries(db *gorm.DB, workID uuid.UUID) ([]api.ChapterSummary, error) {
-	summaries := []api.ChapterSummary{}
-	err := SelectPublishedChapters(db, workID).
-		Select(`id, index, published_title AS title, published_word_count AS word_count,
-			coalesce(published_at, updated_at) AS published_at, published_hash AS content_hash`).
-		Order("index").Scan(&summaries).Error
-	return summaries, err
+	query := SelectPublishedChapters(db, workID).
+		Select("id, index, published_title, published_word_count, coalesce(published_at, updated_at), published_hash").
+		Order("index")
+	return database.ScanRows(query, func(chapter *api.ChapterSummary) []any {
+		return []any{&chapter.ID, &chapter.Index, &chapter.Title, &chapter.WordCount, &chapter.PublishedAt, &chapter.ContentHash}
+	})
 }

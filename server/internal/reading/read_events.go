@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"talewick/server/api"
@@ -52,4 +53,8 @@ func (h *Handler) resolveReadTime(deviceTime *time.Time) time.Time {
 		return earliest
 	}
 	return h.capAtNow(*deviceTime)
+}
+
+func selectViewerReads(db *gorm.DB, viewer access.Viewer, workID uuid.UUID) *gorm.DB {
+	return db.Table("read_events").Where("reader_id = ? AND work_id = ?", viewer.UserID, workID)
 }

@@ -1,6 +1,7 @@
 package reading
 
 import (
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,31 +11,34 @@ import (
 	"talewick/server/internal/access"
 )
 
-// viewerStateColumns selects is_saved and a progressRow from the tables that joinViewerState adds.
-const viewerStateColumns = `library_entries.work_id IS NOT NULL AS is_saved,
-	reading_progress.chapter_id AS progress_chapter_id, reading_progress.chapter_index AS progress_chapter_index,
-	reading_progress.offset_pct AS progress_offset_pct, reading_progress.anchor_text AS progress_anchor_text,
-	reading_progress.updated_at AS progress_updated_at`
+// viewerStateColumns is the select list of viewerState, over the tables that joinViewerState adds.
+const viewerStateColumns = `library_entries.work_id IS NOT NULL, reading_progress.chapter_id, reading_progress.chapter_index,
+	reading_progress.offset_pct, reading_progress.anchor_text, reading_progress.updated_at`
 
-// progressRow is the result of an outer join: ChapterID is nil when the viewer has no progress.
-type progressRow struct {
-	ChapterID    *uuid.UUID
-	ChapterIndex int
-	OffsetPct    float64
-	AnchorText   string
-	UpdatedAt    time.Time
+// viewerState is the result of outer joins: the progress columns are NULL when the viewer has no progress.
+type viewerState struct {
+	isSaved      bool
+	chapterID    uuid.NullUUID
+	chapterIndex sql.Null[int]
+	offsetPct    sql.Null[float64]
+	anchorText   sql.Null[string]
+	updatedAt    sql.Null[time.Time]
 }
 
-func (r progressRow) toAPI() *api.ReadingProgress {
-	if r.ChapterID == nil {
+func (s *viewerState) listTargets() []any {
+	return []any{&s.isSaved, &s.chapterID, &s.chapterIndex, &s.offsetPct, &s.anchorText, &s.updatedAt}
+}
+
+func (s *viewerState) toProgress() *api.ReadingProgress {
+	if !s.chapterID.Valid {
 		return nil
 	}
 	return &api.ReadingProgress{
-		ChapterID:    *r.ChapterID,
-		ChapterIndex: r.ChapterIndex,
-		OffsetPct:    r.OffsetPct,
-		AnchorText:   r.AnchorText,
-		UpdatedAt:    r.UpdatedAt,
+		ChapterID:    s.chapterID.UUID,
+		ChapterIndex: s.chapterIndex.V,
+		OffsetPct:    s.offsetPct.V,
+		AnchorText:   s.anchorText.V,
+		UpdatedAt:    s.updatedAt.V,
 	}
 }
 
@@ -43,8 +47,4 @@ func joinViewerState(db *gorm.DB, viewer access.Viewer) *gorm.DB {
 	return db.
 		Joins("LEFT JOIN library_entries ON library_entries.work_id = works.id AND library_entries.user_id = ?", viewer.UserID).
 		Joins("LEFT JOIN reading_progress ON reading_progress.work_id = works.id AND reading_progress.user_id = ?", viewer.UserID)
-}
-
-func selectViewerReads(db *gorm.DB, viewer access.Viewer, workID uuid.UUID) *gorm.DB {
-	return db.Table("read_events").Where("reader_id = ? AND work_id = ?", viewer.UserID, workID)
 }

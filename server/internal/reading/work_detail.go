@@ -1,7 +1,9 @@
 package reading
 
 import (
+	"cmp"
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,16 +11,23 @@ import (
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
+	"talewick/server/internal/apperror"
 	"talewick/server/internal/catalog"
+	"talewick/server/internal/database"
 )
 
+const nextChapterAtColumn = `(SELECT min(scheduled_at) FROM chapter_schedules JOIN chapters ON chapters.id = chapter_schedules.chapter_id
+	WHERE chapter_schedules.work_id = works.id AND NOT chapters.published)`
+
 type workDetailRow struct {
-	catalog.WorkRow
-	Progress      progressRow `gorm:"embedded;embeddedPrefix:progress_"`
-	Availability  api.Availability
-	IsSaved       bool
-	Stars         *float64
-	NextChapterAt *time.Time
+	work          api.WorkSummary
+	viewerState   viewerState
+	stars         *float64
+	nextChapterAt *time.Time
+}
+
+func (r *workDetailRow) listTargets() []any {
+	return slices.Concat(catalog.ListSummaryTargets(&r.work), r.viewerState.listTargets(), []any{&r.stars, &r.nextChapterAt})
 }
 
 // GetWork returns a readable work with its published chapters and the viewer's own state.
@@ -37,53 +46,35 @@ func (h *Handler) GetWork(ctx context.Context, request api.GetWorkRequestObject)
 		return nil, err
 	}
 
-	work := row.ToSummary()
-	isAuthor := work.Author.ID == viewer.UserID
-	return api.GetWork200JSONResponse{
-		ID:                     work.ID,
-		Title:                  work.Title,
-		Summary:                work.Summary,
-		Author:                 work.Author,
-		Category:               work.Category,
-		Language:               work.Language,
-		ContentRating:          work.ContentRating,
-		Warnings:               work.Warnings,
-		CoverKey:               work.CoverKey,
-		Completion:             work.Completion,
-		RatingSum:              work.RatingSum,
-		RatingCount:            work.RatingCount,
-		SaveCount:              work.SaveCount,
-		ChapterCount:           work.ChapterCount,
-		WordCount:              work.WordCount,
-		FirstPublishedAt:       work.FirstPublishedAt,
-		LastChapterPublishedAt: work.LastChapterPublishedAt,
-		Chapters:               chapters,
-		NextChapterAt:          row.NextChapterAt,
+	isAuthor := row.work.Author.ID == viewer.UserID
+	return api.GetWork200JSONResponse{WorkSummary: row.work, WorkContents: api.WorkContents{
+		Chapters:      chapters,
+		NextChapterAt: row.nextChapterAt,
 		Viewer: api.WorkViewerState{
 			IsAuthor:       isAuthor,
-			IsSaved:        row.IsSaved,
-			Stars:          row.Stars,
-			Progress:       row.Progress.toAPI(),
+			IsSaved:        row.viewerState.isSaved,
+			Stars:          row.stars,
+			Progress:       row.viewerState.toProgress(),
 			ReadChapterIds: readChapterIDs,
 			CanRate:        hasReadEvent && !isAuthor,
 		},
-	}, nil
+	}}, nil
 }
 
 func findWorkDetail(db *gorm.DB, viewer access.Viewer, workID uuid.UUID) (workDetailRow, error) {
-	var row workDetailRow
-	err := joinViewerState(catalog.SelectWorks(db), viewer).
-		Select(catalog.WorkColumns+", "+viewerStateColumns+", "+access.BuildAvailabilityColumn(viewer)+` AS availability,
-			ratings.stars,
-			(SELECT min(scheduled_at) FROM chapter_schedules JOIN chapters ON chapters.id = chapter_schedules.chapter_id
-				WHERE chapter_schedules.work_id = works.id AND NOT chapters.published) AS next_chapter_at`).
+	query := joinViewerState(catalog.SelectWorks(db), viewer).
+		Select(catalog.WorkColumns+", "+viewerStateColumns+", ratings.stars, "+nextChapterAtColumn).
 		Joins("LEFT JOIN ratings ON ratings.work_id = works.id AND ratings.user_id = ?", viewer.UserID).
-		Where("works.id = ?", workID).
-		Scan(&row).Error
+		Scopes(access.Readable(viewer)).Where("works.id = ?", workID)
+	rows, err := database.ScanRows(query, (*workDetailRow).listTargets)
 	if err != nil {
-		return row, err
+		return workDetailRow{}, err
 	}
-	return row, access.RequireAvailable(row.Availability)
+	if len(rows) == 0 {
+		// RequireReadable names the cause, unless the work became readable between the two queries.
+		return workDetailRow{}, cmp.Or(access.RequireReadable(db, viewer, workID), error(apperror.NotFound("work")))
+	}
+	return rows[0], nil
 }
 
 // listReadChapterIDs also reports whether the viewer has any read, because a read of a purged chapter has no chapter id.

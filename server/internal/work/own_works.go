@@ -13,18 +13,21 @@ import (
 	"talewick/server/api"
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
+	"talewick/server/internal/database"
 	"talewick/server/internal/model"
 	"talewick/server/internal/pagination"
 )
+
+const scheduleJoin = "LEFT JOIN chapter_schedules AS schedules ON schedules.chapter_id = chapters.id"
 
 // The totals are computed on read, so that a push updates no row but its chapter.
 const chapterTotalsJoin = `CROSS JOIN LATERAL (
 	SELECT count(*) AS chapter_count, coalesce(sum(word_count), 0) AS word_count,
 		greatest(max(chapters.updated_at), works.updated_at) AS last_edited_at,
-		md5(coalesce(string_agg(
-			concat_ws(',', chapters.id, index, chapters.revision, published, published_revision, published_at, scheduled_at, schedules.revision),
-			';' ORDER BY index), '')) AS chapters_digest
-	FROM chapters LEFT JOIN chapter_schedules AS schedules ON schedules.chapter_id = chapters.id
+		coalesce(bit_xor(hash_record_extended(
+			(chapters.id, index, chapters.revision, published, published_revision, published_at, scheduled_at, schedules.revision), 0)), 0
+		)::text AS chapters_digest
+	FROM chapters ` + scheduleJoin + `
 	WHERE chapters.work_id = works.id AND chapters.deleted_at IS NULL
 ) AS totals`
 
@@ -38,7 +41,8 @@ type ownWorkRow struct {
 
 // ListOwnWorks implements GET /me/works. The order is by creation, which no edit changes between two pages.
 func (h *Handler) ListOwnWorks(ctx context.Context, request api.ListOwnWorksRequestObject) (api.ListOwnWorksResponseObject, error) {
-	query, err := selectNewestFirst(h.selectOwnWorks(ctx).Scopes(excludeTrashedWorks), "works.created_at", "works.id", request.Params.Page)
+	query, err := pagination.SelectNewestFirst(
+		h.selectOwnWorks(ctx).Scopes(excludeTrashedWorks), "works.created_at", "works.id", request.Params.Page, pagination.PageSize)
 	if err != nil {
 		return nil, err
 	}
@@ -66,19 +70,21 @@ func (h *Handler) findOwnWorkDetail(ctx context.Context, workID uuid.UUID) (api.
 	if err != nil {
 		return api.OwnWorkDetail{}, err
 	}
-	chapters := []api.OwnChapterSummary{}
-	err = h.db.WithContext(ctx).Table("chapters").
-		Select(`id, index, chapters.title, chapters.revision, word_count, updated_at, published, published_at, published_revision,
-			scheduled_at, schedules.revision AS scheduled_revision`).
-		Joins("LEFT JOIN chapter_schedules AS schedules ON schedules.chapter_id = chapters.id").
-		Where("chapters.work_id = ? AND deleted_at IS NULL", workID).Order("index").Scan(&chapters).Error
-	return api.OwnWorkDetail{
-		ID: work.ID, Title: work.Title, Summary: work.Summary, Category: work.Category, Language: work.Language,
-		ContentRating: work.ContentRating, Warnings: work.Warnings, CoverKey: work.CoverKey, Completion: work.Completion,
-		Visibility: work.Visibility, FirstPublishedAt: work.FirstPublishedAt, CreatedAt: work.CreatedAt, UpdatedAt: work.UpdatedAt,
-		ChapterCount: work.ChapterCount, WordCount: work.WordCount, ChangeToken: work.ChangeToken, Takedown: work.Takedown,
-		Chapters: chapters,
-	}, err
+	chapters, err := h.listOwnChapterSummaries(ctx, workID)
+	return api.OwnWorkDetail{OwnWork: work, OwnWorkContents: api.OwnWorkContents{Chapters: chapters}}, err
+}
+
+func (h *Handler) listOwnChapterSummaries(ctx context.Context, workID uuid.UUID) ([]api.OwnChapterSummary, error) {
+	query := h.db.WithContext(ctx).Table("chapters").
+		Select(`id, index, chapters.title, chapters.revision, word_count, updated_at,
+			published, published_at, published_revision, scheduled_at, schedules.revision`).
+		Joins(scheduleJoin).Where("chapters.work_id = ? AND deleted_at IS NULL", workID).Order("index")
+	return database.ScanRows(query, func(chapter *api.OwnChapterSummary) []any {
+		return []any{
+			&chapter.ID, &chapter.Index, &chapter.Title, &chapter.Revision, &chapter.WordCount, &chapter.UpdatedAt,
+			&chapter.Published, &chapter.PublishedAt, &chapter.PublishedRevision, &chapter.ScheduledAt, &chapter.ScheduledRevision,
+		}
+	})
 }
 
 func (h *Handler) findOwnWork(ctx context.Context, workID uuid.UUID, scopes ...access.Scope) (api.OwnWork, error) {
@@ -125,28 +131,6 @@ func (h *Handler) toOwnWorks(ctx context.Context, rows []ownWorkRow) ([]api.OwnW
 	return works, nil
 }
 
-// findTakedowns returns a standing takedown for each taken-down work, preferring one that can be appealed.
-func (h *Handler) findTakedowns(ctx context.Context, rows []ownWorkRow) (map[uuid.UUID]*api.Takedown, error) {
-	var workIDs []uuid.UUID
-	for _, row := range rows {
-		if row.Visibility == api.VisibilityTakenDown {
-			workIDs = append(workIDs, row.ID)
-		}
-	}
-	takedowns := map[uuid.UUID]*api.Takedown{}
-	if len(workIDs) == 0 {
-		return takedowns, nil
-	}
-	var claims []model.Claim
-	err := h.db.WithContext(ctx).Where("work_id IN ?", workIDs).Where(model.StandingTakedownCondition).Order("taken_down_at, id").Find(&claims).Error
-	for _, claim := range claims {
-		if chosen := takedowns[*claim.WorkID]; chosen == nil || chosen.AppealDeadline == nil {
-			takedowns[*claim.WorkID] = &api.Takedown{ClaimID: claim.ID, AppealDeadline: claim.GetAppealDeadline(h.clock.Now())}
-		}
-	}
-	return takedowns, err
-}
-
 // requireWork returns not_found unless scopes keep the work.
 func (h *Handler) requireWork(ctx context.Context, workID uuid.UUID, scopes ...access.Scope) error {
 	err := h.db.WithContext(ctx).Scopes(scopes...).Select("works.id").Take(&model.Work{}, "works.id = ?", workID).Error
@@ -155,16 +139,4 @@ func (h *Handler) requireWork(ctx context.Context, workID uuid.UUID, scopes ...a
 
 func excludeTrashedWorks(db *gorm.DB) *gorm.DB {
 	return db.Where("works.deleted_at IS NULL")
-}
-
-// selectNewestFirst narrows query to the rows of one page, plus one for pagination.SplitPage.
-func selectNewestFirst(query *gorm.DB, timeColumn, idColumn string, pageToken *string) (*gorm.DB, error) {
-	key, err := pagination.DecodeToken[pagination.TimeKey](pageToken)
-	if err != nil {
-		return nil, err
-	}
-	if key != nil {
-		query = query.Where("("+timeColumn+", "+idColumn+") < (?, ?)", key.At, key.ID)
-	}
-	return query.Order(timeColumn + " DESC, " + idColumn + " DESC").Limit(pagination.PageSize + 1), nil
 }

@@ -3,9 +3,6 @@
 package catalog
 
 import (
-	"time"
-
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"talewick/server/api"
@@ -13,61 +10,15 @@ import (
 	"talewick/server/internal/model"
 )
 
-// WorkColumns is the select list of WorkRow, over the tables works and users.
+// WorkColumns is the select list of an api.WorkSummary, over the tables works and users.
 const WorkColumns = `works.id, works.title, works.summary, works.category, works.language, works.content_rating,
 	works.warnings, works.cover_key, works.completion, works.rating_sum, works.rating_count, works.save_count,
 	works.published_chapter_count, works.published_word_count, works.first_published_at,
 	works.last_chapter_published_at, works.author_id, users.handle AS author_handle, users.display_name AS author_name`
 
-// WorkRow is a readable work with the public fields of its author.
-type WorkRow struct {
-	ID                     uuid.UUID
-	Title                  string
-	Summary                string
-	Category               api.Category
-	Language               api.Language
-	ContentRating          api.ContentRating
-	Warnings               model.TextArray[api.Warning]
-	CoverKey               *string
-	Completion             api.Completion
-	RatingSum              float64
-	RatingCount            int
-	SaveCount              int
-	PublishedChapterCount  int
-	PublishedWordCount     int
-	FirstPublishedAt       time.Time
-	LastChapterPublishedAt time.Time
-	AuthorID               uuid.UUID
-	AuthorHandle           string
-	AuthorName             string
-}
-
-// SelectWorks starts a query for WorkRow values.
+// SelectWorks starts a query that selects WorkColumns.
 func SelectWorks(db *gorm.DB) *gorm.DB {
 	return db.Table("works").Select(WorkColumns).Joins("JOIN users ON users.id = works.author_id")
-}
-
-// ToSummary converts the row to its API form.
-func (r WorkRow) ToSummary() api.WorkSummary {
-	return api.WorkSummary{
-		ID:                     r.ID,
-		Title:                  r.Title,
-		Summary:                r.Summary,
-		Author:                 api.Author{ID: r.AuthorID, Handle: r.AuthorHandle, DisplayName: r.AuthorName},
-		Category:               r.Category,
-		Language:               r.Language,
-		ContentRating:          r.ContentRating,
-		Warnings:               r.Warnings,
-		CoverKey:               r.CoverKey,
-		Completion:             r.Completion,
-		RatingSum:              r.RatingSum,
-		RatingCount:            r.RatingCount,
-		SaveCount:              r.SaveCount,
-		ChapterCount:           r.PublishedChapterCount,
-		WordCount:              r.PublishedWordCount,
-		FirstPublishedAt:       r.FirstPublishedAt,
-		LastChapterPublishedAt: r.LastChapterPublishedAt,
-	}
 }
 
 // ListSummaryTargets returns the scan targets of WorkColumns.

@@ -11,8 +11,9 @@ CREATE INDEX works_updated_by_category_idx ON works (language, category, complet
     WHERE visibility = 'published' AND deleted_at IS NULL AND published_chapter_count > 0;
 
 -- A GIN scan cannot stop early, so each popularity tier has its own index, and tier 0 is the smallest.
--- fastupdate is off because every search would scan the pending list. Statistics on terms are off
--- because find_search_candidates has only one plan, and they would slow down planning.
+-- Tiers 2 and 3 grow with the table, so a write appends to their pending lists (limit in kB) instead of
+-- descending the index once per term. Searches scan those lists, and a sweep keeps them short.
+-- Statistics on terms are off because find_search_candidates has only one plan, and they would slow down planning.
 CREATE TABLE work_search_documents (
     id         uuid PRIMARY KEY REFERENCES works ON DELETE CASCADE,
     tier       smallint NOT NULL DEFAULT 3 CHECK (tier BETWEEN 0 AND 3),
@@ -22,8 +23,8 @@ CREATE TABLE work_search_documents (
 ALTER TABLE work_search_documents ALTER terms SET STATISTICS 0;
 CREATE INDEX work_search_documents_tier_0_idx ON work_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 0;
 CREATE INDEX work_search_documents_tier_1_idx ON work_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 1;
-CREATE INDEX work_search_documents_tier_2_idx ON work_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 2;
-CREATE INDEX work_search_documents_tier_3_idx ON work_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 3;
+CREATE INDEX work_search_documents_tier_2_idx ON work_search_documents USING gin (terms) WITH (gin_pending_list_limit = 1024) WHERE tier = 2;
+CREATE INDEX work_search_documents_tier_3_idx ON work_search_documents USING gin (terms) WITH (gin_pending_list_limit = 1024) WHERE tier = 3;
 
 CREATE TABLE author_search_documents (
     id         uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
@@ -34,8 +35,8 @@ CREATE TABLE author_search_documents (
 ALTER TABLE author_search_documents ALTER terms SET STATISTICS 0;
 CREATE INDEX author_search_documents_tier_0_idx ON author_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 0;
 CREATE INDEX author_search_documents_tier_1_idx ON author_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 1;
-CREATE INDEX author_search_documents_tier_2_idx ON author_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 2;
-CREATE INDEX author_search_documents_tier_3_idx ON author_search_documents USING gin (terms) WITH (fastupdate = off) WHERE tier = 3;
+CREATE INDEX author_search_documents_tier_2_idx ON author_search_documents USING gin (terms) WITH (gin_pending_list_limit = 1024) WHERE tier = 2;
+CREATE INDEX author_search_documents_tier_3_idx ON author_search_documents USING gin (terms) WITH (gin_pending_list_limit = 1024) WHERE tier = 3;
 
 -- Returns one tier's matches after the given position, from at most 2,000. PostgreSQL inlines the
 -- function, so a constant document_tier selects the tier's partial index.

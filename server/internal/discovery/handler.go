@@ -11,8 +11,11 @@ import (
 	"talewick/server/internal/searchindex"
 )
 
-// RefreshSearchRanksSweep names the sweep that updates the popularity order of search results.
-const RefreshSearchRanksSweep = "refresh_search_ranks"
+// The names of this package's sweeps.
+const (
+	RefreshSearchRanksSweep = "refresh_search_ranks"
+	MergeSearchTermsSweep   = "merge_search_terms"
+)
 
 // Handler implements the discovery operations.
 type Handler struct {
@@ -30,5 +33,9 @@ func (h *Handler) Sweeps() []jobs.Sweep {
 		Name:     RefreshSearchRanksSweep,
 		Interval: time.Hour,
 		Run:      func(ctx context.Context) error { return searchindex.RefreshRanks(ctx, h.db) },
+	}, {
+		Name:     MergeSearchTermsSweep,
+		Interval: 2 * time.Second,
+		Run:      func(ctx context.Context) error { return searchindex.MergePendingTerms(ctx, h.db) },
 	}}
 }

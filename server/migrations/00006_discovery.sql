@@ -9,6 +9,8 @@ CREATE INDEX works_updated_idx ON works (language, completion, last_chapter_publ
     WHERE visibility = 'published' AND deleted_at IS NULL AND published_chapter_count > 0;
 CREATE INDEX works_updated_by_category_idx ON works (language, category, completion, last_chapter_published_at, id)
     WHERE visibility = 'published' AND deleted_at IS NULL AND published_chapter_count > 0;
+CREATE INDEX works_new_by_author_idx ON works (author_id, first_published_at, id)
+    WHERE visibility = 'published' AND deleted_at IS NULL AND published_chapter_count > 0;
 
 -- A GIN scan cannot stop early, so each popularity tier has its own index, and tier 0 is the smallest.
 -- Tiers 2 and 3 grow with the table, so a write appends to their pending lists (limit in kB) instead of
@@ -92,4 +94,4 @@ END $$;
 -- +goose Down
 DROP FUNCTION find_search_candidates, find_tier_candidates;
 DROP TABLE author_search_documents, work_search_documents;
-DROP INDEX works_new_idx, works_new_by_category_idx, works_updated_idx, works_updated_by_category_idx;
+DROP INDEX works_new_idx, works_new_by_category_idx, works_updated_idx, works_updated_by_category_idx, works_new_by_author_idx;

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"image"
 	"image/png"
-	"mime/multipart"
 	"time"
 
 	"talewick/server/dev/bench/load"
@@ -27,10 +26,7 @@ func (c *client) attachCover() {
 
 // buildCoverUpload ignores the writers' errors, because a bytes.Buffer returns none.
 func buildCoverUpload() load.RawBody {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	file, _ := form.CreateFormFile("file", "cover.png")
-	_ = png.Encode(file, image.NewGray(image.Rect(0, 0, 200, 300)))
-	_ = form.Close()
-	return load.RawBody{ContentType: form.FormDataContentType(), Content: body.Bytes()}
+	var content bytes.Buffer
+	_ = png.Encode(&content, image.NewGray(image.Rect(0, 0, 200, 300)))
+	return load.BuildUpload("cover.png", content.Bytes())
 }

@@ -2,6 +2,7 @@ package httpserver
 
 import (
 	"bytes"
+	"errors"
 	"io"
 	"net/http"
 	"strconv"
@@ -26,7 +27,16 @@ func init() {
 	binding.Validator = nil
 	runtime.SetJSONCodec(jsonCodec{})
 	openapi3filter.RegisterBodyDecoder(gin.MIMEJSON, decodeJSONBody)
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateID))
+}
+
+// validateID refuses the nil UUID, which GORM takes for an unset primary key and leaves out of a WHERE clause.
+func validateID(text string) error {
+	id, err := uuid.Parse(text)
+	if err == nil && id == uuid.Nil {
+		return errors.New("must not be the nil UUID")
+	}
+	return err
 }
 
 // jsonCodec uses goccy/go-json, which encodes and decodes chapter bodies several times faster than encoding/json.

@@ -23,6 +23,10 @@ var keepNewestProgress = clause.OnConflict{
 // SaveProgress stores the viewer's position in a readable work. Between devices the newest updatedAt wins.
 func (h *Handler) SaveProgress(ctx context.Context, request api.SaveProgressRequestObject) (api.SaveProgressResponseObject, error) {
 	db, viewer, body := h.db.WithContext(ctx), access.GetViewer(ctx), request.Body
+	// A zone offset can move year 0 to a negative year, which no response could encode.
+	if body.UpdatedAt.Unix() < 0 {
+		return nil, apperror.InvalidField("updatedAt", "must not be before 1970")
+	}
 
 	// A chapter that was withdrawn while the reader was offline still marks how far they got.
 	var chapter struct {

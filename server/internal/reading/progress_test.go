@@ -60,3 +60,11 @@ func TestProgressRefusesAChapterOfAnotherWork(t *testing.T) {
 		"workId": f.work.ID, "chapterId": otherChapter.ID, "offsetPct": 1, "updatedAt": f.Clock.Now(),
 	}).RequireProblem(http.StatusNotFound, "not_found")
 }
+
+func TestProgressRefusesATimeBefore1970(t *testing.T) {
+	f := newFixture(t)
+
+	f.reader.Put("/progress", testutil.JSON{
+		"workId": f.work.ID, "chapterId": f.chapter.ID, "offsetPct": 1, "updatedAt": "0000-01-01T00:00:00+01:00",
+	}).RequireInvalidField("updatedAt")
+}

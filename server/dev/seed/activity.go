@@ -62,7 +62,7 @@ func (s seeder) addAudience(rows *activity, work sampleWork, random *rand.Rand) 
 		readerCount, meanStars = audienceSize, 4.6
 	}
 	for _, audienceIndex := range random.Perm(audienceSize)[:readerCount] {
-		readerID, workID := getUserID(formatAudienceHandle(audienceIndex)), WorkID(work.slug)
+		readerID, workID := getUserID(formatAudienceHandle(audienceIndex)), getWorkID(work.slug)
 		lastReadAt := s.subtractDays(s.addReads(rows, work, readerID, random))
 		if random.Float64() < saveProbability {
 			rows.saves = append(rows.saves,
@@ -93,7 +93,7 @@ func (s seeder) addReads(rows *activity, work sampleWork, readerID uuid.UUID, ra
 func (s seeder) addReaderLibrary(rows *activity) {
 	readerID := getUserID(readerHandle)
 	for _, entry := range readerLibrary {
-		workID, openedAt := WorkID(entry.slug), s.subtractDays(entry.openedDaysAgo)
+		workID, openedAt := getWorkID(entry.slug), s.subtractDays(entry.openedDaysAgo)
 		for index := range entry.chapterIndex + 1 {
 			rows.reads = append(rows.reads, s.buildRead(entry.slug, index, readerID, entry.openedDaysAgo))
 		}
@@ -114,7 +114,7 @@ func (s seeder) addReaderLibrary(rows *activity) {
 
 func (s seeder) buildRead(slug string, chapterIndex int, readerID uuid.UUID, daysAgo int) model.ReadEvent {
 	return model.ReadEvent{
-		WorkID:    WorkID(slug),
+		WorkID:    getWorkID(slug),
 		ChapterID: getChapterID(slug, chapterIndex),
 		ReaderID:  &readerID,
 		Day:       s.subtractDays(daysAgo),

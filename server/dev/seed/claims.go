@@ -56,7 +56,7 @@ func (s seeder) insertClaims() error {
 
 func (s seeder) insertClaim(sample sampleClaim) error {
 	var work model.Work
-	if err := s.tx.Take(&work, "id = ?", WorkID(sample.slug)).Error; err != nil {
+	if err := s.tx.Take(&work, "id = ?", getWorkID(sample.slug)).Error; err != nil {
 		return err
 	}
 	claim := model.Claim{

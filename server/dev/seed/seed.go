@@ -46,9 +46,9 @@ func InsertIfEmpty(ctx context.Context, db *gorm.DB, now time.Time) error {
 	})
 }
 
-// WorkID returns the id of the sample work in works/<slug>.txt. Ids are the same in every database,
+// getWorkID returns the id of the sample work in works/<slug>.txt. Ids are the same in every database,
 // and so are the default covers that derive from them.
-func WorkID(slug string) uuid.UUID {
+func getWorkID(slug string) uuid.UUID {
 	return deriveID("work", slug)
 }
 

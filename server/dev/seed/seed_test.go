@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"talewick/server/dev/seed"
-	"talewick/server/internal/model"
 	"talewick/server/internal/testutil"
 )
 
@@ -25,13 +24,11 @@ func TestInsertIfEmptyPublishesWorksInEveryCategory(t *testing.T) {
 	assert.Zero(t, totals.FutureCount)
 }
 
-func TestInsertIfEmptyKeepsADatabaseThatHasAUser(t *testing.T) {
+func TestInsertIfEmptyKeepsDatabaseThatHasUser(t *testing.T) {
 	server := testutil.NewServer(t)
 	server.CreateUser()
 
 	require.NoError(t, seed.InsertIfEmpty(t.Context(), server.DB, testutil.StartTime))
 
-	var userCount int64
-	require.NoError(t, server.DB.Model(&model.User{}).Count(&userCount).Error)
-	assert.EqualValues(t, 1, userCount)
+	assert.Equal(t, 1, server.CountRows("users"))
 }

@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"talewick/server/api"
 	"talewick/server/internal/model"
 	"talewick/server/internal/prose"
@@ -31,7 +33,7 @@ func (s seeder) insertWorks() error {
 
 func (s seeder) insertDraft(sample sampleWork) error {
 	work := model.Work{
-		ID:            WorkID(sample.slug),
+		ID:            getWorkID(sample.slug),
 		AuthorID:      getUserID(sample.AuthorHandle),
 		Title:         sample.Title,
 		Summary:       sample.Summary,
@@ -68,11 +70,12 @@ func (s seeder) publishWork(sample sampleWork) error {
 	if sample.countPublishedChapters() == 0 {
 		return nil
 	}
-	if err := publication.PublishWork(s.tx, WorkID(sample.slug), s.getChapterTime(sample, 0)); err != nil {
+	if err := publication.PublishWork(s.tx, getWorkID(sample.slug), s.getChapterTime(sample, 0)); err != nil {
 		return err
 	}
 	for index := range sample.countPublishedChapters() {
-		if err := publication.PublishChapter(s.tx, getChapterID(sample.slug, index), s.getChapterTime(sample, index)); err != nil {
+		chapterIDs := []uuid.UUID{getChapterID(sample.slug, index)}
+		if err := publication.PublishWorkingCopies(s.tx, getWorkID(sample.slug), chapterIDs, s.getChapterTime(sample, index)); err != nil {
 			return err
 		}
 	}

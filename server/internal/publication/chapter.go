@@ -33,15 +33,6 @@ type chapterText struct {
 	Body      string
 }
 
-// PublishChapter publishes the working copy of one chapter.
-func PublishChapter(tx *gorm.DB, chapterID uuid.UUID, now time.Time) error {
-	var chapter model.Chapter
-	if err := tx.Select("work_id").Take(&chapter, "id = ?", chapterID).Error; err != nil {
-		return err
-	}
-	return PublishWorkingCopies(tx, chapter.WorkID, []uuid.UUID{chapterID}, now)
-}
-
 // PublishWorkingCopies publishes the current text of the chapters, which replaces any schedule of theirs.
 func PublishWorkingCopies(tx *gorm.DB, workID uuid.UUID, chapterIDs []uuid.UUID, now time.Time) error {
 	return publishChapters(tx, "chapters AS source JOIN chapters USING (id)", workID, chapterIDs, now)

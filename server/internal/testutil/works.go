@@ -63,7 +63,7 @@ func (s *Server) Publish(work model.Work, chapters ...model.Chapter) {
 			}
 		}
 		for _, chapter := range chapters {
-			if err := publication.PublishChapter(tx, chapter.ID, s.Clock.Now()); err != nil {
+			if err := publication.PublishWorkingCopies(tx, work.ID, []uuid.UUID{chapter.ID}, s.Clock.Now()); err != nil {
 				return err
 			}
 		}

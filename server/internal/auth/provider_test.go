@@ -1,9 +1,6 @@
 package auth_test
 
 import (
-	"crypto/sha256"
-	"fmt"
-	"maps"
 	"net/http"
 	"strings"
 	"testing"
@@ -20,27 +17,14 @@ import (
 	"talewick/server/internal/testutil"
 )
 
-const rawNonce = "raw-nonce"
-
 var providers = []identity.Provider{identity.Google, identity.Apple}
 
-func signToken(t *testing.T, server *testutil.Server, provider identity.Provider, address string, overrides testutil.JSON) string {
-	t.Helper()
-	claims := testutil.JSON{"nonce": fmt.Sprintf("%x", sha256.Sum256([]byte(rawNonce)))}
-	maps.Copy(claims, overrides)
-	token, err := server.Issuer.SignToken(provider, address, claims)
-	require.NoError(t, err)
-	return token
-}
-
 func postToken(server *testutil.Server, provider identity.Provider, token string) *testutil.Response {
-	body := testutil.JSON{"identityToken": token, "nonce": rawNonce, "authorizationCode": server.Issuer.CreateAuthorizationCode()}
-	return server.Anonymous.Post("/auth/"+string(provider), body)
+	return server.Anonymous.Post("/auth/"+string(provider), server.BuildSignInBody(token))
 }
 
-func signInWith(t *testing.T, server *testutil.Server, provider identity.Provider, address string, overrides testutil.JSON) api.SignInResult {
-	t.Helper()
-	return testutil.Decode[api.SignInResult](postToken(server, provider, signToken(t, server, provider, address, overrides)))
+func signInWith(server *testutil.Server, provider identity.Provider, address string, overrides testutil.JSON) api.SignInResult {
+	return testutil.Decode[api.SignInResult](postToken(server, provider, server.SignIdentityToken(provider, address, overrides)))
 }
 
 func TestProviderSignInRefusesInvalidClaims(t *testing.T) {
@@ -53,7 +37,7 @@ func TestProviderSignInRefusesInvalidClaims(t *testing.T) {
 	}
 	for _, provider := range providers {
 		for name, overrides := range cases {
-			response := postToken(server, provider, signToken(t, server, provider, email, overrides))
+			response := postToken(server, provider, server.SignIdentityToken(provider, email, overrides))
 
 			assert.Equal(t, api.ErrorCodeInvalidCredentials, testutil.DecodeProblem(response).Code, "%s, %s", provider, name)
 		}
@@ -63,8 +47,8 @@ func TestProviderSignInRefusesInvalidClaims(t *testing.T) {
 func TestProviderSignInRefusesWrongSignature(t *testing.T) {
 	server := testutil.NewServer(t)
 	for _, provider := range providers {
-		segments := strings.Split(signToken(t, server, provider, email, nil), ".")
-		segments[2] = strings.Split(signToken(t, server, provider, "other@example.com", nil), ".")[2]
+		segments := strings.Split(server.SignIdentityToken(provider, email, nil), ".")
+		segments[2] = strings.Split(server.SignIdentityToken(provider, "other@example.com", nil), ".")[2]
 
 		requireInvalidCredentials(postToken(server, provider, strings.Join(segments, ".")))
 	}
@@ -81,7 +65,7 @@ func TestProviderSignInIsUnavailableWithoutKeySet(t *testing.T) {
 	server := testutil.NewServer(t)
 	server.Issuer.SetUnavailable(true)
 	for _, provider := range providers {
-		response := postToken(server, provider, signToken(t, server, provider, email, nil))
+		response := postToken(server, provider, server.SignIdentityToken(provider, email, nil))
 
 		response.RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 	}
@@ -95,22 +79,22 @@ func TestUnconfiguredProviderRefusesEveryToken(t *testing.T) {
 		require.NoError(t, err)
 	})
 	for _, provider := range providers {
-		requireInvalidCredentials(postToken(server, provider, signToken(t, server, provider, email, nil)))
+		requireInvalidCredentials(postToken(server, provider, server.SignIdentityToken(provider, email, nil)))
 	}
 }
 
 func TestGoogleSignInAcceptsEachConfiguredAudience(t *testing.T) {
 	server := testutil.NewServer(t)
 
-	result := signInWith(t, server, identity.Google, email, testutil.JSON{"aud": fakeidentity.GoogleAndroidClientID})
+	result := signInWith(server, identity.Google, email, testutil.JSON{"aud": fakeidentity.GoogleAndroidClientID})
 
 	assert.NotEmpty(t, result.Token)
 }
 
 func TestAppleSignInRefusesWrongNonce(t *testing.T) {
 	server := testutil.NewServer(t)
-	for _, nonce := range []string{"", rawNonce} {
-		token := signToken(t, server, identity.Apple, email, testutil.JSON{"nonce": nonce})
+	for _, nonce := range []string{"", testutil.RawNonce} {
+		token := server.SignIdentityToken(identity.Apple, email, testutil.JSON{"nonce": nonce})
 
 		requireInvalidCredentials(postToken(server, identity.Apple, token))
 	}
@@ -118,11 +102,7 @@ func TestAppleSignInRefusesWrongNonce(t *testing.T) {
 
 func TestAppleSignInCannotBeReplayed(t *testing.T) {
 	server := testutil.NewServer(t)
-	body := testutil.JSON{
-		"identityToken":     signToken(t, server, identity.Apple, email, nil),
-		"nonce":             rawNonce,
-		"authorizationCode": server.Issuer.CreateAuthorizationCode(),
-	}
+	body := server.BuildSignInBody(server.SignIdentityToken(identity.Apple, email, nil))
 	server.Anonymous.Post("/auth/apple", body).RequireStatus(http.StatusOK)
 
 	requireInvalidCredentials(server.Anonymous.Post("/auth/apple", body))
@@ -131,7 +111,7 @@ func TestAppleSignInCannotBeReplayed(t *testing.T) {
 func TestAppleRefreshTokenIsStoredEncrypted(t *testing.T) {
 	server := testutil.NewServer(t)
 
-	signInWith(t, server, identity.Apple, email, nil)
+	signInWith(server, identity.Apple, email, nil)
 
 	stored := testutil.Reload(server, model.Identity{}).EncryptedRefreshToken
 	require.NotEmpty(t, stored)
@@ -160,7 +140,7 @@ func TestIdentityLinksByEmailOnlyWhenProviderVouches(t *testing.T) {
 			server := testutil.NewServer(t)
 			require.NoError(t, server.DB.Model(&model.Account{ID: server.CreateUser().AuthID}).Update("email", testCase.address).Error)
 
-			result := signInWith(t, server, testCase.provider, testCase.address, testCase.claims)
+			result := signInWith(server, testCase.provider, testCase.address, testCase.claims)
 
 			assert.Equal(t, testCase.isLinked, result.User != nil)
 		})
@@ -169,7 +149,7 @@ func TestIdentityLinksByEmailOnlyWhenProviderVouches(t *testing.T) {
 
 func TestUnvouchedAddressIsNoWayIntoProviderAccount(t *testing.T) {
 	server := testutil.NewServer(t)
-	signInWith(t, server, identity.Google, email, testutil.JSON{"hd": ""})
+	signInWith(server, identity.Google, email, testutil.JSON{"hd": ""})
 
 	signInByEmail(server, email)
 
@@ -179,9 +159,9 @@ func TestUnvouchedAddressIsNoWayIntoProviderAccount(t *testing.T) {
 func TestIdentityKeepsItsAccountWhenEmailChanges(t *testing.T) {
 	server := testutil.NewServer(t)
 	user := server.CreateUser()
-	signInWith(t, server, identity.Google, user.Email, testutil.JSON{"sub": "42"})
+	signInWith(server, identity.Google, user.Email, testutil.JSON{"sub": "42"})
 
-	result := signInWith(t, server, identity.Google, server.CreateUser().Email, testutil.JSON{"sub": "42"})
+	result := signInWith(server, identity.Google, server.CreateUser().Email, testutil.JSON{"sub": "42"})
 
 	assert.Equal(t, user.ID, result.User.ID)
 }

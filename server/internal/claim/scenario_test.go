@@ -13,9 +13,8 @@ import (
 )
 
 const (
-	description = "Chapter one copies my story word for word."
-	appealText  = "I wrote it first, and my drafts show that."
-	reason      = "The texts match."
+	appealText = "I wrote it first, and my drafts show that."
+	reason     = "The texts match."
 )
 
 // scenario is a published work with its author, a reader and a moderator.
@@ -36,9 +35,7 @@ func newScenario(t *testing.T) scenario {
 
 // postClaim sends a valid copyright claim on the work. An override of nil removes its field.
 func (s scenario) postClaim(claimant *testutil.User, overrides testutil.JSON) *testutil.Response {
-	body := testutil.JSON{
-		"id": uuid.New(), "workId": s.work.ID, "description": description, "originalSource": "https://example.com/story", "statementsConfirmed": true,
-	}
+	body := testutil.BuildClaimBody(s.work)
 	maps.Copy(body, overrides)
 	maps.DeleteFunc(body, func(_ string, value any) bool { return value == nil })
 	return claimant.Post("/claims", body)

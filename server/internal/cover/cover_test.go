@@ -8,7 +8,6 @@ import (
 	"image/color"
 	"image/gif"
 	"image/jpeg"
-	"image/png"
 	"net/http"
 	"net/http/httptest"
 	"slices"
@@ -31,18 +30,6 @@ import (
 const exifSegment = "\xFF\xE1\x00\x47Exif\x00\x00MM\x00\x2A\x00\x00\x00\x08" +
 	"\x00\x02\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00\x88\x25\x00\x04\x00\x00\x00\x01\x00\x00\x00\x26\x00\x00\x00\x00" +
 	"\x00\x01\x00\x12\x00\x02\x00\x00\x00\x07\x00\x00\x00\x38\x00\x00\x00\x00WGS-84\x00"
-
-func encodePNG(t *testing.T, picture image.Image) []byte {
-	t.Helper()
-	var content bytes.Buffer
-	require.NoError(t, png.Encode(&content, picture))
-	return content.Bytes()
-}
-
-func encodeBlankPNG(t *testing.T) []byte {
-	t.Helper()
-	return encodePNG(t, image.NewNRGBA(image.Rect(0, 0, 20, 30)))
-}
 
 func uploadCover(user *testutil.User, content []byte) string {
 	return testutil.Decode[api.CoverUploadResult](user.Upload("/covers", "cover.jpg", content, nil)).CoverKey
@@ -83,7 +70,7 @@ func TestAnyShapeIsStoredInBothSizes(t *testing.T) {
 	author := testutil.NewServer(t).CreateUser()
 
 	for _, bounds := range []image.Rectangle{image.Rect(0, 0, 50, 50), image.Rect(0, 0, 1, 20_000), image.Rect(0, 0, 20_000, 1)} {
-		coverKey := uploadCover(author, encodePNG(t, image.NewGray(bounds)))
+		coverKey := uploadCover(author, testutil.EncodePNG(t, image.NewGray(bounds)))
 
 		assert.Equal(t, image.Pt(400, 600), decodeJPEG(t, author.Get("/covers/"+coverKey+"?size=list")).Bounds().Size())
 		assert.Equal(t, image.Pt(800, 1200), decodeJPEG(t, author.Get("/covers/"+coverKey)).Bounds().Size())
@@ -93,7 +80,7 @@ func TestAnyShapeIsStoredInBothSizes(t *testing.T) {
 func TestTransparentPixelsBecomeWhite(t *testing.T) {
 	author := testutil.NewServer(t).CreateUser()
 
-	picture := decodeJPEG(t, author.Get("/covers/"+uploadCover(author, encodeBlankPNG(t))))
+	picture := decodeJPEG(t, author.Get("/covers/"+uploadCover(author, testutil.EncodeBlankPNG(t))))
 
 	assert.InDelta(t, 255, getBrightness(picture, 0, 0), 2)
 }
@@ -101,7 +88,7 @@ func TestTransparentPixelsBecomeWhite(t *testing.T) {
 func TestInvalidImageIsRefusedAndNothingIsStored(t *testing.T) {
 	server := testutil.NewServer(t)
 	author := server.CreateUser()
-	valid := encodeBlankPNG(t)
+	valid := testutil.EncodeBlankPNG(t)
 	var animation bytes.Buffer
 	require.NoError(t, gif.Encode(&animation, image.NewGray(image.Rect(0, 0, 2, 3)), nil))
 	cases := map[string]struct {
@@ -110,10 +97,10 @@ func TestInvalidImageIsRefusedAndNothingIsStored(t *testing.T) {
 	}{
 		"HEIC":               {[]byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"), 415},
 		"GIF":                {animation.Bytes(), 415},
-		"empty":              {nil, 415},
+		"empty":              {[]byte{}, 415},
 		"truncated":          {valid[:len(valid)-20], 400},
 		"over 5 MB":          {slices.Concat(valid, make([]byte, 5<<20)), 413},
-		"over 25 megapixels": {encodePNG(t, image.NewGray(image.Rect(0, 0, 5001, 5000))), 413},
+		"over 25 megapixels": {testutil.EncodePNG(t, image.NewGray(image.Rect(0, 0, 5001, 5000))), 413},
 	}
 
 	for name, testCase := range cases {
@@ -122,13 +109,19 @@ func TestInvalidImageIsRefusedAndNothingIsStored(t *testing.T) {
 	assert.Zero(t, server.CountRows("covers"))
 }
 
-func TestOnlyUploaderAttachesCoverToOneWork(t *testing.T) {
+func TestOnlyUploaderAttachesCover(t *testing.T) {
 	server := testutil.NewServer(t)
-	author, other := server.CreateUser(), server.CreateUser()
-	coverKey := uploadCover(author, encodeBlankPNG(t))
+	coverKey := uploadCover(server.CreateUser(), testutil.EncodeBlankPNG(t))
+	other := server.CreateUser()
 
 	attachCover(other, server.CreateWork(other), coverKey).RequireInvalidField("coverKey")
-	attachCover(author, server.CreateWork(author), coverKey).RequireStatus(http.StatusOK)
+}
+
+func TestCoverBelongsToOneWork(t *testing.T) {
+	server := testutil.NewServer(t)
+	author := server.CreateUser()
+	coverKey := author.AttachCover(server.CreateWork(author))
+
 	attachCover(author, server.CreateWork(author), coverKey).RequireInvalidField("coverKey")
 }
 
@@ -136,7 +129,7 @@ func TestCoverIsVisibleToReadersOfItsWorkOnly(t *testing.T) {
 	server := testutil.NewServer(t)
 	author, reader := server.CreateUser(), server.CreateUser()
 	work := server.CreateWork(author, testutil.AsMature)
-	coverKey := uploadCover(author, encodeBlankPNG(t))
+	coverKey := uploadCover(author, testutil.EncodeBlankPNG(t))
 	path := "/covers/" + coverKey
 
 	reader.Get(path).RequireStatus(http.StatusNotFound)
@@ -151,7 +144,7 @@ func TestCoverIsVisibleToReadersOfItsWorkOnly(t *testing.T) {
 func TestCoverRevalidatesAfterAccessCheck(t *testing.T) {
 	server := testutil.NewServer(t)
 	author := server.CreateUser()
-	path := "/covers/" + uploadCover(author, encodeBlankPNG(t))
+	path := "/covers/" + uploadCover(author, testutil.EncodeBlankPNG(t))
 	revalidate := func(user *testutil.User) int {
 		request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, path, nil)
 		request.Header.Set("If-None-Match", author.Get(path).Header().Get("ETag"))
@@ -170,11 +163,9 @@ func isStored(t *testing.T, server *testutil.Server, coverKey string) bool {
 
 func TestSweepDeletesReplacedAndAbandonedCoversOnly(t *testing.T) {
 	server := testutil.NewServer(t)
-	author, content := server.CreateUser(), encodeBlankPNG(t)
+	author, content := server.CreateUser(), testutil.EncodeBlankPNG(t)
 	work := server.CreateWork(author)
-	replaced, current, abandoned := uploadCover(author, content), uploadCover(author, content), uploadCover(author, content)
-	attachCover(author, work, replaced).RequireStatus(http.StatusOK)
-	attachCover(author, work, current).RequireStatus(http.StatusOK)
+	replaced, current, abandoned := author.AttachCover(work), author.AttachCover(work), uploadCover(author, content)
 	server.Clock.Advance(7 * 24 * time.Hour)
 	recent := uploadCover(author, content)
 
@@ -187,8 +178,7 @@ func TestSweepDeletesReplacedAndAbandonedCoversOnly(t *testing.T) {
 func TestSweepDeletesCoversOfDeletedAccountAtOnce(t *testing.T) {
 	server := testutil.NewServer(t)
 	author := server.CreateUser()
-	coverKey := uploadCover(author, encodeBlankPNG(t))
-	attachCover(author, server.CreateWork(author), coverKey).RequireStatus(http.StatusOK)
+	coverKey := author.AttachCover(server.CreateWork(author))
 	author.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	server.RunSweep(cover.SweepDeleteUnused)
@@ -203,12 +193,24 @@ func (failingStore) Put(context.Context, string, []byte) error {
 }
 func (failingStore) Delete(context.Context, string) error { return errors.New("connection refused") }
 
-func TestStoreOutageIsUnavailableAndCleanupIsRetried(t *testing.T) {
-	server := testutil.NewServer(t, func(deps *httpserver.Dependencies) { deps.Covers = failingStore{} })
+func useFailingStore(deps *httpserver.Dependencies) {
+	deps.Covers = failingStore{}
+}
 
-	server.CreateUser().Upload("/covers", "cover.png", encodeBlankPNG(t), nil).RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+func TestUploadIsUnavailableDuringStoreOutage(t *testing.T) {
+	author := testutil.NewServer(t, useFailingStore).CreateUser()
+
+	response := author.Upload("/covers", "cover.png", testutil.EncodeBlankPNG(t), nil)
+
+	response.RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+}
+
+func TestSweepKeepsRowOfCoverThatStoreFailsToDelete(t *testing.T) {
+	server := testutil.NewServer(t, useFailingStore)
+	server.CreateUser().Upload("/covers", "cover.png", testutil.EncodeBlankPNG(t), nil).RequireStatus(http.StatusServiceUnavailable)
 	server.Clock.Advance(7 * 24 * time.Hour)
 
 	require.Error(t, server.Instance.Jobs.RunSweep(t.Context(), cover.SweepDeleteUnused))
+
 	assert.Equal(t, 1, server.CountRows("covers"))
 }

@@ -54,6 +54,12 @@ func TestUnknownEncodingLabelIsRefused(t *testing.T) {
 	author.Upload("/imports", "draft.txt", []byte("Text."), map[string]string{"encoding": "ansi"}).RequireInvalidField("encoding")
 }
 
+func TestLabelOfReplacementEncodingIsRefused(t *testing.T) {
+	author := testutil.NewServer(t).CreateUser()
+
+	author.Upload("/imports", "draft.txt", []byte("Text."), map[string]string{"encoding": "iso-2022-kr"}).RequireInvalidField("encoding")
+}
+
 func TestRefusedFileNamesCause(t *testing.T) {
 	author := testutil.NewServer(t).CreateUser()
 	docx := buildDOCX(t, buildStyledParagraph("", "A."))
@@ -70,7 +76,7 @@ func TestRefusedFileNamesCause(t *testing.T) {
 		"truncated ZIP":   {docx[:len(docx)/2], 400, "damaged"},
 		"malformed XML":   {buildDOCX(t, "<w:p><w:r>"), 400, "damaged"},
 		"deep nesting":    {buildDOCX(t, strings.Repeat("<a>", 200)+strings.Repeat("</a>", 200)), 400, "damaged"},
-		"empty file":      {nil, 400, "empty"},
+		"empty file":      {[]byte{}, 400, "empty"},
 		"DOCX of no text": {buildDOCX(t, "<w:p/>"), 400, "empty"},
 		"5,001 chapters":  {bytes.Repeat([]byte("Chapter 1\nA.\n"), 5001), 400, "too_many_chapters"},
 		"101 MB unpacked": {buildDOCX(t, strings.Repeat(" ", 101<<20)), 413, "unpacked_too_large"},

@@ -10,7 +10,7 @@ import (
 
 	"talewick/server/api"
 	"talewick/server/dev/fakereceipt"
-	"talewick/server/internal/apperror"
+	"talewick/server/internal/httpserver"
 	"talewick/server/internal/subscription"
 	"talewick/server/internal/testutil"
 )
@@ -21,7 +21,7 @@ func verifyReceipt(user *testutil.User, expiresAt time.Time) *testutil.Response 
 	return user.Post("/subscription/verify", testutil.JSON{"receipt": fakereceipt.BuildReceipt("subscription-1", expiresAt)})
 }
 
-func TestProUntilComesFromTheReceiptAndNotFromTheClient(t *testing.T) {
+func TestProUntilComesFromReceiptOnly(t *testing.T) {
 	user := testutil.NewServer(t).CreateUser()
 
 	user.Post("/subscription/verify", testutil.JSON{
@@ -33,7 +33,7 @@ func TestProUntilComesFromTheReceiptAndNotFromTheClient(t *testing.T) {
 	assert.WithinDuration(t, nextYear, *proUntil, 0)
 }
 
-func TestAnOlderReceiptDoesNotShortenPro(t *testing.T) {
+func TestOlderReceiptDoesNotShortenPro(t *testing.T) {
 	user := testutil.NewServer(t).CreateUser()
 	verifyReceipt(user, nextYear).RequireStatus(http.StatusOK)
 
@@ -42,27 +42,21 @@ func TestAnOlderReceiptDoesNotShortenPro(t *testing.T) {
 	assert.WithinDuration(t, nextYear, result.ProUntil, 0)
 }
 
-func TestAReceiptServesOneAccount(t *testing.T) {
+func TestReceiptServesOneAccount(t *testing.T) {
 	server := testutil.NewServer(t)
 	verifyReceipt(server.CreateUser(), nextYear).RequireStatus(http.StatusOK)
 
-	verifyReceipt(server.CreateUser(), nextYear).RequireProblem(http.StatusConflict, "receipt_in_use")
+	verifyReceipt(server.CreateUser(), nextYear).RequireProblem(http.StatusConflict, api.ErrorCodeReceiptInUse)
 }
 
-func TestARejectedReceiptIsAValidationError(t *testing.T) {
+func TestRejectedReceiptIsValidationError(t *testing.T) {
 	user := testutil.NewServer(t).CreateUser()
 
-	user.Post("/subscription/verify", testutil.JSON{"receipt": "forged"}).
-		RequireProblem(http.StatusBadRequest, "validation_failed")
+	user.Post("/subscription/verify", testutil.JSON{"receipt": "forged"}).RequireInvalidField("receipt")
 }
 
-func TestUnavailableVerifierReportsTheStoreAsUnavailable(t *testing.T) {
-	handler := subscription.NewHandler(testutil.NewDatabase(t), subscription.UnavailableVerifier{})
-	body := api.ReceiptRequest{Receipt: fakereceipt.BuildReceipt("subscription-1", nextYear)}
+func TestReceiptIsUnavailableWithoutStore(t *testing.T) {
+	server := testutil.NewServer(t, func(deps *httpserver.Dependencies) { deps.Receipts = subscription.UnavailableVerifier{} })
 
-	_, err := handler.VerifySubscription(t.Context(), api.VerifySubscriptionRequestObject{Body: &body})
-
-	var appError *apperror.Error
-	require.ErrorAs(t, err, &appError)
-	assert.Equal(t, apperror.CodeServiceUnavailable, appError.Code)
+	verifyReceipt(server.CreateUser(), nextYear).RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 }

@@ -6,6 +6,7 @@ import (
 	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
+	"testing"
 
 	"github.com/stretchr/testify/require"
 )
@@ -54,23 +55,30 @@ func (c *Client) Send(method, path string, body any) *Response {
 	return c.Do(request)
 }
 
-// Upload posts a multipart form with fields and with data as its "file" part.
+// Upload posts the form of EncodeForm.
 func (c *Client) Upload(path, fileName string, data []byte, fields map[string]string) *Response {
-	t := c.server.t
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
+	body, contentType := EncodeForm(c.server.t, fileName, data, fields)
+	request := httptest.NewRequestWithContext(c.server.t.Context(), http.MethodPost, path, bytes.NewReader(body))
+	request.Header.Set("Content-Type", contentType)
+	return c.Do(request)
+}
+
+// EncodeForm returns a multipart form with fields and with data as its "file" part. A nil data omits that part.
+func EncodeForm(t testing.TB, fileName string, data []byte, fields map[string]string) (body []byte, contentType string) {
+	t.Helper()
+	var buffer bytes.Buffer
+	form := multipart.NewWriter(&buffer)
 	for name, value := range fields {
 		require.NoError(t, form.WriteField(name, value))
 	}
-	file, err := form.CreateFormFile("file", fileName)
-	require.NoError(t, err)
-	_, err = file.Write(data)
-	require.NoError(t, err)
+	if data != nil {
+		file, err := form.CreateFormFile("file", fileName)
+		require.NoError(t, err)
+		_, err = file.Write(data)
+		require.NoError(t, err)
+	}
 	require.NoError(t, form.Close())
-
-	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, path, &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return c.Do(request)
+	return buffer.Bytes(), form.FormDataContentType()
 }
 
 // Do sends request with the client's token, and checks the response against the contract.

@@ -116,18 +116,9 @@ func (f fixture) listVersions(chapterID uuid.UUID) []api.ChapterVersion {
 	return versions
 }
 
-// takeDown files a claim as the reader and has a moderator take the work down.
 func (f fixture) takeDown() (claimID uuid.UUID) {
 	f.t.Helper()
-	claimID = uuid.New()
-	f.reader.Post("/claims", testutil.JSON{
-		"id": claimID, "workId": f.work.ID, "description": "This copies my novel word for word.",
-		"originalSource": "My novel", "statementsConfirmed": true,
-	}).RequireStatus(http.StatusOK)
-	f.CreateUser(testutil.AsModerator).
-		Post(fmt.Sprintf("/claims/%s/decision", claimID), testutil.JSON{"action": "take_down", "reason": "The texts are identical."}).
-		RequireStatus(http.StatusOK)
-	return claimID
+	return f.TakeDownWork(f.work)
 }
 
 func requireCause(t *testing.T, response *testutil.Response, expectedCause string) {

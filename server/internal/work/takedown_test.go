@@ -34,12 +34,18 @@ func TestRestoringFromTrashDoesNotLiftTakedown(t *testing.T) {
 	assert.Equal(t, api.VisibilityTakenDown, f.getOwnWork().Visibility)
 }
 
-func TestTakenDownWorkIsEditableAndStaysValidForReinstatement(t *testing.T) {
+func TestTakenDownWorkIsEditable(t *testing.T) {
 	f := newPublishedFixture(t)
 	f.takeDown()
 
 	f.saveText(f.chapter.ID, "Rewritten.")
 	f.author.Patch(f.buildWorkPath(""), testutil.JSON{"title": "Renamed"}).RequireStatus(http.StatusOK)
+}
+
+func TestTakenDownWorkKeepsFieldsThatReinstatementNeeds(t *testing.T) {
+	f := newPublishedFixture(t)
+	f.takeDown()
+
 	f.author.Patch(f.buildWorkPath(""), testutil.JSON{"title": ""}).RequireInvalidField("title")
 }
 

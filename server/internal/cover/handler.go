@@ -11,7 +11,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
@@ -26,23 +25,17 @@ import (
 // SweepDeleteUnused names the job that deletes replaced and unattached covers.
 const SweepDeleteUnused = "delete_unused_covers"
 
-const (
-	// attachTimeout leaves a device that went offline after the upload time to send its queued PATCH.
-	attachTimeout   = 7 * 24 * time.Hour
-	deleteBatchSize = 50
-)
-
 // Handler implements the operations tagged cover.
 type Handler struct {
 	db      *gorm.DB
 	clock   clock.Clock
 	store   coverstore.Store
-	limiter upload.Limiter
+	uploads *upload.Receiver[imagesBySize]
 }
 
 // NewHandler returns a Handler.
 func NewHandler(db *gorm.DB, clock clock.Clock, store coverstore.Store) *Handler {
-	return &Handler{db: db, clock: clock, store: store, limiter: upload.NewLimiter(2)}
+	return &Handler{db: db, clock: clock, store: store, uploads: upload.NewReceiver(maxMegabytes, renderSizes)}
 }
 
 // Sweeps returns the periodic jobs of this package.
@@ -52,7 +45,7 @@ func (h *Handler) Sweeps() []jobs.Sweep {
 
 // UploadCover implements POST /covers.
 func (h *Handler) UploadCover(ctx context.Context, request api.UploadCoverRequestObject) (api.UploadCoverResponseObject, error) {
-	images, err := h.renderUpload(ctx, request)
+	images, err := h.uploads.Receive(ctx, request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -97,18 +90,6 @@ func (h *Handler) GetCover(ctx context.Context, request api.GetCoverRequestObjec
 	}, nil
 }
 
-func (h *Handler) renderUpload(ctx context.Context, request api.UploadCoverRequestObject) (map[api.CoverSize][]byte, error) {
-	form, err := upload.Read(request.Body, maxMegabytes)
-	if err != nil {
-		return nil, err
-	}
-	if err := h.limiter.Acquire(ctx); err != nil {
-		return nil, err
-	}
-	defer h.limiter.Release()
-	return renderSizes(form.Content)
-}
-
 // requireVisible admits the uploader, the readers of the cover's work, and a moderator who reviews it.
 func (h *Handler) requireVisible(ctx context.Context, key string) error {
 	db, viewer := h.db.WithContext(ctx), access.GetViewer(ctx)
@@ -123,40 +104,4 @@ func (h *Handler) requireVisible(ctx context.Context, key string) error {
 		return db.Scopes(access.UnderReview(viewer)).Select("works.id").Take(&model.Work{}, "works.cover_key = ?", key).Error
 	}
 	return access.RequireAvailable(availability)
-}
-
-func (h *Handler) deleteUnusedCovers(ctx context.Context) error {
-	db := h.db.WithContext(ctx)
-	for {
-		var keys []string
-		// The rows are deleted first, so the foreign key refuses a cover that was attached meanwhile
-		// before its objects are lost. They return if the store fails, and the next run retries.
-		err := db.Transaction(func(tx *gorm.DB) error {
-			err := tx.Model(&model.Cover{}).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
-				Where("uploader_id IS NULL OR created_at <= ?", h.clock.Now().Add(-attachTimeout)).
-				Where("NOT EXISTS (SELECT FROM works WHERE works.cover_key = covers.key)").
-				Limit(deleteBatchSize).Pluck("key", &keys).Error
-			if err != nil {
-				return err
-			}
-			if err := tx.Delete(&model.Cover{}, "key IN ?", keys).Error; err != nil {
-				return err
-			}
-			return h.deleteObjects(ctx, keys)
-		})
-		if err != nil || len(keys) < deleteBatchSize {
-			return err
-		}
-	}
-}
-
-func (h *Handler) deleteObjects(ctx context.Context, coverKeys []string) error {
-	for _, coverKey := range coverKeys {
-		for size := range widths {
-			if err := h.store.Delete(ctx, coverstore.BuildObjectKey(coverKey, size)); err != nil {
-				return err
-			}
-		}
-	}
-	return nil
 }

@@ -23,9 +23,12 @@ const (
 // widths holds the pixel width of each stored size. Every size is 2:3.
 var widths = map[api.CoverSize]int{api.CoverSizeList: 400, api.CoverSizeDetail: 800}
 
+// imagesBySize holds one encoded JPEG for each size.
+type imagesBySize map[api.CoverSize][]byte
+
 // renderSizes returns an upright JPEG for each size. Encoding the pixels anew drops all metadata.
-func renderSizes(content []byte) (map[api.CoverSize][]byte, error) {
-	source, err := decodeImage(content)
+func renderSizes(form upload.Form) (imagesBySize, error) {
+	source, err := decodeImage(form.Content)
 	if err != nil {
 		return nil, err
 	}
@@ -33,7 +36,7 @@ func renderSizes(content []byte) (map[api.CoverSize][]byte, error) {
 	width, height := source.Bounds().Dx(), source.Bounds().Dy()
 	cropped := imaging.CropCenter(source, max(1, min(width, height*2/3)), max(1, min(height, width*3/2)))
 
-	images := map[api.CoverSize][]byte{}
+	images := imagesBySize{}
 	for size, width := range widths {
 		height := width * 3 / 2
 		// JPEG has no alpha channel, and transparent pixels would turn black. jpeg.Encode has a fast path for RGBA.

@@ -16,24 +16,20 @@ const maxFileMegabytes = 20
 type Handler struct {
 	db      *gorm.DB
 	covers  coverstore.Store
-	limiter upload.Limiter
+	uploads *upload.Receiver[api.ImportPreview]
 }
 
 // NewHandler returns a Handler.
 func NewHandler(db *gorm.DB, covers coverstore.Store) *Handler {
-	return &Handler{db: db, covers: covers, limiter: upload.NewLimiter(2)}
+	return &Handler{db: db, covers: covers, uploads: upload.NewReceiver(maxFileMegabytes, parseForm)}
 }
 
 // PreviewImport implements POST /imports.
 func (h *Handler) PreviewImport(ctx context.Context, request api.PreviewImportRequestObject) (api.PreviewImportResponseObject, error) {
-	form, err := upload.Read(request.Body, maxFileMegabytes)
-	if err != nil {
-		return nil, err
-	}
-	if err := h.limiter.Acquire(ctx); err != nil {
-		return nil, err
-	}
-	defer h.limiter.Release()
-	preview, err := Parse(form.FileName, form.Content, form.Fields["encoding"])
+	preview, err := h.uploads.Receive(ctx, request.Body)
 	return api.PreviewImport200JSONResponse(preview), err
+}
+
+func parseForm(form upload.Form) (api.ImportPreview, error) {
+	return Parse(form.FileName, form.Content, form.Fields["encoding"])
 }

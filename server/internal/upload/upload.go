@@ -22,10 +22,9 @@ type Form struct {
 	Fields   map[string]string
 }
 
-// Read refuses a file of over maxMegabytes.
-func Read(reader *multipart.Reader, maxMegabytes int) (Form, error) {
+func readForm(reader *multipart.Reader, maxMegabytes int) (Form, error) {
 	form := Form{Fields: map[string]string{}}
-	for range maxPartCount {
+	for partCount := 0; ; partCount++ {
 		part, err := reader.NextPart()
 		// A truncated body wraps io.EOF, and the end of the form is io.EOF itself.
 		if errors.Is(err, io.EOF) && errors.Unwrap(err) == nil {
@@ -33,6 +32,9 @@ func Read(reader *multipart.Reader, maxMegabytes int) (Form, error) {
 		}
 		if err != nil {
 			return Form{}, apperror.FromBodyRead(err)
+		}
+		if partCount == maxPartCount {
+			return Form{}, apperror.New(apperror.CodeValidationFailed, "the form has more than %d parts", maxPartCount)
 		}
 		if err := form.readPart(part, maxMegabytes); err != nil {
 			return Form{}, err

@@ -15,9 +15,9 @@ import (
 )
 
 // requireStorablePreview checks that content is refused as a client error or gives text that a push accepts.
-func requireStorablePreview(t *testing.T, content []byte, encodingLabel string) {
+func requireStorablePreview(t *testing.T, fileName string, content []byte, encodingLabel string) {
 	t.Helper()
-	preview, err := manuscript.Parse("draft", content, encodingLabel)
+	preview, err := manuscript.Parse(fileName, content, encodingLabel)
 	if err != nil {
 		_, isClientError := errors.AsType[*apperror.Error](err)
 		require.True(t, isClientError, "error: %v", err)
@@ -38,10 +38,12 @@ func requireStorablePreview(t *testing.T, content []byte, encodingLabel string) 
 func FuzzParse(f *testing.F) {
 	docx, err := os.ReadFile("testdata/lighthouse.docx")
 	require.NoError(f, err)
-	f.Add(docx, "")
-	f.Add([]byte("# Salt\n\n## *Dusk*\n\n\\- A  \nB\n\n___\n##\n"), "")
-	f.Add([]byte("Salt\r\n====\r\nCHAPTER ONE\r\nSe\xF1al\r\n#\r\n"), "windows-1252")
-	f.Add([]byte("\xFF\xFEA\x00\n\x00"), "gb18030")
+	f.Add("draft.docx", docx, "")
+	f.Add("draft.txt", []byte("# Salt\n\n## *Dusk*\n\n\\- A  \nB\n\n___\n##\n"), "")
+	f.Add("draft.txt", []byte("Salt\r\n====\r\nCHAPTER ONE\r\nSe\xF1al\r\n#\r\n"), "windows-1252")
+	f.Add("draft.txt", []byte("\xFF\xFEA\x00\n\x00"), "gb18030")
+	f.Add("draft.txt", []byte("\xEF\xBB\xBFSe\xF1al."), "")
+	f.Add("dra\x00ft\xFF.txt", []byte("No title."), "")
 	f.Fuzz(requireStorablePreview)
 }
 
@@ -50,6 +52,6 @@ func FuzzParseDOCXBody(f *testing.F) {
 	f.Add(buildStyledParagraph("berschrift1", "Dusk") + buildParagraph("", buildRun("<w:i/>", "a, ")+buildRun("<w:b/>", "*b")))
 	f.Add(buildParagraph(`<w:outlineLvl w:val="1"/>`, `<w:r><w:br/><w:ruby><w:rt/></w:ruby><w:footnoteReference w:id="2"/></w:r>`))
 	f.Fuzz(func(t *testing.T, body string) {
-		requireStorablePreview(t, buildDOCX(t, body), "")
+		requireStorablePreview(t, "draft.docx", buildDOCX(t, body), "")
 	})
 }

@@ -32,7 +32,7 @@ func Parse(fileName string, content []byte, encodingLabel string) (api.ImportPre
 		return api.ImportPreview{}, err
 	}
 	if title == "" {
-		title = strings.ToValidUTF8(strings.TrimSuffix(fileName, path.Ext(fileName)), "")
+		title = toStorableText(strings.TrimSuffix(fileName, path.Ext(fileName)))
 	}
 	return api.ImportPreview{Title: truncate(title, model.MaxWorkTitleLength), Format: document.format, Chapters: chapters}, nil
 }
@@ -65,8 +65,9 @@ func decodeText(content []byte, encodingLabel string) (string, error) {
 	decoder := encoding.UTF8Validator
 	if encodingLabel != "" {
 		chosenEncoding, err := htmlindex.Get(encodingLabel)
-		if err != nil {
-			return "", apperror.InvalidField("encoding", "encoding is not a WHATWG encoding label")
+		// WHATWG maps some labels, such as iso-2022-kr, to a decoder that replaces the whole file with U+FFFD.
+		if err != nil || chosenEncoding == encoding.Replacement {
+			return "", apperror.InvalidField("encoding", "encoding is not the WHATWG label of a supported encoding")
 		}
 		decoder = chosenEncoding.NewDecoder()
 	}
@@ -75,5 +76,11 @@ func decodeText(content []byte, encodingLabel string) (string, error) {
 	if nulCount := bytes.Count(decoded, []byte{0}); err != nil || nulCount > 1+len(decoded)/100 {
 		return "", apperror.New(apperror.CodeEncodingRequired, "the file is not Unicode text; name its encoding in the encoding field")
 	}
-	return strings.ReplaceAll(string(decoded), "\x00", ""), nil
+	// BOMOverride does not validate the text after a UTF-8 byte order mark.
+	return toStorableText(string(decoded)), nil
+}
+
+// toStorableText replaces invalid UTF-8 and removes NUL, which the API refuses in a work or a chapter.
+func toStorableText(text string) string {
+	return strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "")
 }

@@ -4,7 +4,9 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"talewick/server/api"
@@ -26,6 +28,19 @@ const queueRevocationsSQL = `
 	INSERT INTO apple_revocations (encrypted_refresh_token, attempt_at)
 	SELECT encrypted_refresh_token, ? FROM identities WHERE account_id = ? AND provider = 'apple'`
 
+// The deletion cascades to library_entries, so PublishToLibraries would find no recipient after the commit.
+const selectAudiencesSQL = `
+	SELECT work_id, json_agg(user_id) AS user_ids
+	FROM library_entries JOIN works ON works.id = work_id WHERE works.author_id = ? GROUP BY work_id`
+
+const maxRecipientsPerMessage = 1000
+
+// workAudience holds the users who saved a work.
+type workAudience struct {
+	WorkID  uuid.UUID
+	UserIDs []uuid.UUID `gorm:"serializer:json"`
+}
+
 // appleRevocation is a row of apple_revocations.
 type appleRevocation struct {
 	ID                    int64
@@ -41,6 +56,7 @@ func (h *Handler) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (ap
 }
 
 func (h *Handler) deleteAccount(ctx context.Context, viewer access.Viewer) error {
+	var audiences []workAudience
 	// A large account's deletion must finish even if the app's request times out.
 	err := h.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
 		// The cascade over a popular author's read events can outlast the usual timeout.
@@ -48,6 +64,9 @@ func (h *Handler) deleteAccount(ctx context.Context, viewer access.Viewer) error
 			return err
 		}
 		if err := tx.Exec(lockWorksSQL, sql.Named("user", viewer.UserID)).Error; err != nil {
+			return err
+		}
+		if err := tx.Raw(selectAudiencesSQL, viewer.UserID).Scan(&audiences).Error; err != nil {
 			return err
 		}
 		if err := tx.Exec(queueRevocationsSQL, h.clock.Now(), viewer.AccountID).Error; err != nil {
@@ -64,6 +83,11 @@ func (h *Handler) deleteAccount(ctx context.Context, viewer access.Viewer) error
 	}
 	h.jobs.Trigger(RevocationSweep)
 	h.events.PublishToUsers(events.Event{Type: events.SessionRevoked}, viewer.UserID)
+	for _, audience := range audiences {
+		for userIDs := range slices.Chunk(audience.UserIDs, maxRecipientsPerMessage) {
+			h.events.PublishToUsers(events.Event{Type: events.WorkUnavailable, WorkID: audience.WorkID}, userIDs...)
+		}
+	}
 	return nil
 }
 

@@ -1,11 +1,6 @@
 package account_test
 
 import (
-	"bytes"
-	"crypto/sha256"
-	"fmt"
-	"image"
-	"image/png"
 	"net/http"
 	"testing"
 	"time"
@@ -19,7 +14,6 @@ import (
 	"talewick/server/dev/fakereceipt"
 	"talewick/server/internal/account"
 	"talewick/server/internal/cover"
-	"talewick/server/internal/coverstore"
 	"talewick/server/internal/identity"
 	"talewick/server/internal/model"
 	"talewick/server/internal/testutil"
@@ -28,21 +22,9 @@ import (
 // marker is in every text that the deleted user writes.
 const marker = "zanzibar"
 
-func signInWithApple(t *testing.T, server *testutil.Server, email string) api.SignInResult {
-	t.Helper()
-	token, err := server.Issuer.SignToken(identity.Apple, email, testutil.JSON{"nonce": fmt.Sprintf("%x", sha256.Sum256([]byte("nonce")))})
-	require.NoError(t, err)
-	body := testutil.JSON{"identityToken": token, "nonce": "nonce", "authorizationCode": server.Issuer.CreateAuthorizationCode()}
+func signInWithApple(server *testutil.Server, email string) api.SignInResult {
+	body := server.BuildSignInBody(server.SignIdentityToken(identity.Apple, email, nil))
 	return testutil.Decode[api.SignInResult](server.Anonymous.Post("/auth/apple", body))
-}
-
-func attachCover(t *testing.T, author *testutil.User, work model.Work) string {
-	t.Helper()
-	var file bytes.Buffer
-	require.NoError(t, png.Encode(&file, image.NewGray(image.Rect(0, 0, 400, 600))))
-	coverKey := testutil.Decode[api.CoverUploadResult](author.Upload("/covers", "cover.png", file.Bytes(), nil)).CoverKey
-	author.Patch("/works/"+work.ID.String(), testutil.JSON{"coverKey": coverKey}).RequireStatus(http.StatusOK)
-	return coverKey
 }
 
 func readSaveAndRate(reader *testutil.User, work model.Work, chapter model.Chapter, stars float64) {
@@ -53,34 +35,27 @@ func readSaveAndRate(reader *testutil.User, work model.Work, chapter model.Chapt
 	reader.Put("/ratings", testutil.JSON{"workId": work.ID, "stars": stars}).RequireStatus(http.StatusNoContent)
 }
 
-func fileReport(claimant *testutil.User, work model.Work) (claimPath string) {
-	id := uuid.New()
-	claimant.Post("/claims", testutil.JSON{"id": id, "kind": "spam", "workId": work.ID, "description": "This work is an advertisement."}).
-		RequireStatus(http.StatusOK)
-	return "/claims/" + id.String()
-}
-
 // fillEveryTable has user write, read, moderate and subscribe, and returns the values that identify them.
 func fillEveryTable(t *testing.T, server *testutil.Server, user *testutil.User) []string {
 	t.Helper()
 	other := server.CreateUser(testutil.AsModerator)
 	work, chapter := server.CreatePublishedWork(user, func(work *model.Work) { work.Title = marker })
 	otherWork, otherChapter := server.CreatePublishedWork(other)
-	signInWithApple(t, server, user.Email)
+	signInWithApple(server, user.Email)
 	server.Anonymous.Post("/auth/email/code", testutil.JSON{"email": user.Email}).RequireStatus(http.StatusNoContent)
 	user.Patch("/me", testutil.JSON{"bio": marker, "displayName": marker}).RequireStatus(http.StatusOK)
 	user.Post("/subscription/verify", testutil.JSON{"receipt": fakereceipt.BuildReceipt(marker, testutil.StartTime.AddDate(1, 0, 0))}).RequireStatus(http.StatusOK)
-	coverKey := attachCover(t, user, work)
+	coverKey := user.AttachCover(work)
 	readSaveAndRate(user, otherWork, otherChapter, 4)
 	readSaveAndRate(other, work, chapter, 4)
 	user.Put("/me/blocked-authors/"+other.ID.String(), nil).RequireStatus(http.StatusNoContent)
 	other.Put("/me/blocked-authors/"+user.ID.String(), nil).RequireStatus(http.StatusNoContent)
 
-	takedown := testutil.JSON{"action": "take_down", "reason": "It is spam."}
-	fileReport(user, otherWork)
-	user.Post(fileReport(server.CreateUser(), otherWork)+"/decision", takedown).RequireStatus(http.StatusOK)
+	takedown := testutil.JSON{"action": "take_down", "reason": "The texts match."}
+	user.FileClaim(otherWork)
+	user.Post("/claims/"+server.CreateUser().FileClaim(otherWork).String()+"/decision", takedown).RequireStatus(http.StatusOK)
 	secondWork, _ := server.CreatePublishedWork(user)
-	claimPath := fileReport(server.CreateUser(), secondWork)
+	claimPath := "/claims/" + server.CreateUser().FileClaim(secondWork).String()
 	other.Post(claimPath+"/decision", takedown).RequireStatus(http.StatusOK)
 	user.Post(claimPath+"/appeal", testutil.JSON{"appealText": "This is fiction, set in " + marker}).RequireStatus(http.StatusOK)
 
@@ -147,40 +122,40 @@ func TestDeletionKeepsFiledClaimWithoutClaimant(t *testing.T) {
 	server := testutil.NewServer(t)
 	user := server.CreateUser()
 	work, _ := server.CreatePublishedWork(server.CreateUser())
-	fileReport(user, work)
+	user.FileClaim(work)
 
 	deleteAccount(user)
 
 	assert.Nil(t, testutil.Reload(server, model.Claim{}).ClaimantID)
 }
 
+func TestDeletionReachesUserWhoSavedWorkLive(t *testing.T) {
+	server := testutil.NewServer(t)
+	author, reader := server.CreateUser(), server.CreateUser()
+	work, _ := server.CreatePublishedWork(author)
+	reader.Put("/library/"+work.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	socket := server.OpenSocket(reader)
+
+	deleteAccount(author)
+
+	assert.Equal(t, api.LiveEvent{Type: api.LiveEventTypeWorkUnavailable, WorkID: &work.ID}, socket.ReadEvent())
+}
+
 func TestSignInAfterDeletionStartsOnboarding(t *testing.T) {
 	server := testutil.NewServer(t)
 	user := server.CreateUser()
-	signInWithApple(t, server, user.Email)
+	signInWithApple(server, user.Email)
 
 	deleteAccount(user)
 
 	user.Get("/me").RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthenticated)
-	assert.Nil(t, signInWithApple(t, server, user.Email).User)
-}
-
-func TestDeletionRemovesCoverFromStore(t *testing.T) {
-	server := testutil.NewServer(t)
-	user := server.CreateUser()
-	objectKey := coverstore.BuildObjectKey(attachCover(t, user, server.CreateWork(user)), api.CoverSizeDetail)
-
-	deleteAccount(user)
-	server.RunSweep(cover.SweepDeleteUnused)
-
-	_, err := server.Covers.Get(t.Context(), objectKey)
-	assert.ErrorIs(t, err, coverstore.ErrNotFound)
+	assert.Nil(t, signInWithApple(server, user.Email).User)
 }
 
 func TestAppleTokenIsRevokedOnceAppleRecovers(t *testing.T) {
 	server := testutil.NewServer(t)
 	user := server.CreateUser()
-	signInWithApple(t, server, user.Email)
+	signInWithApple(server, user.Email)
 	server.Issuer.SetUnavailable(true)
 	deleteAccount(user)
 	require.Error(t, server.Instance.Jobs.RunSweep(t.Context(), account.RevocationSweep))

@@ -35,7 +35,7 @@ func (h *Handler) DecideClaim(ctx context.Context, request api.DecideClaimReques
 	if err != nil {
 		return nil, err
 	}
-	if err := db.Transaction(func(tx *gorm.DB) error { return d.apply(tx) }); err != nil {
+	if err := db.Transaction(d.apply); err != nil {
 		return nil, err
 	}
 
@@ -43,6 +43,8 @@ func (h *Handler) DecideClaim(ctx context.Context, request api.DecideClaimReques
 	h.publishChange(db, d.claim)
 	if d.state == api.ClaimStateTakenDown {
 		h.events.PublishToLibraries(events.Event{Type: events.WorkUnavailable, WorkID: d.work.ID})
+	} else if d.work.Visibility == api.VisibilityPublished {
+		h.events.PublishToLibraries(events.Event{Type: events.ChapterPublished, WorkID: d.work.ID})
 	}
 	claim, err := h.loadClaim(db, viewer, selectClaims(db, viewer).Where("claims.id = ?", request.ID))
 	if err != nil {

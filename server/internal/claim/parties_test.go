@@ -144,3 +144,16 @@ func TestTakedownReachesUserWhoSavedWorkLive(t *testing.T) {
 
 	assert.Equal(t, api.LiveEvent{Type: api.LiveEventTypeWorkUnavailable, WorkID: &s.work.ID}, socket.ReadEvent())
 }
+
+func TestReinstatementReachesUserWhoSavedWorkLive(t *testing.T) {
+	s := newScenario(t)
+	reader := s.CreateUser()
+	reader.Put("/library/"+s.work.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	socket := s.OpenSocket(reader)
+	claim := s.takeDown()
+	require.Equal(t, api.LiveEventTypeWorkUnavailable, socket.ReadEvent().Type)
+
+	s.applyActions(claim, "reinstate")
+
+	assert.Equal(t, api.LiveEvent{Type: api.LiveEventTypeChapterPublished, WorkID: &s.work.ID}, socket.ReadEvent())
+}

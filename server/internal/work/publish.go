@@ -33,8 +33,7 @@ func (h *Handler) PublishWork(ctx context.Context, request api.PublishWorkReques
 		if c.isLive() {
 			return nil
 		}
-		c.readerEvent = events.Event{Type: events.ChapterPublished, WorkID: c.work.ID}
-		return publication.PublishWork(c.tx, c.work.ID, c.now)
+		return c.publishWork()
 	})
 	return api.PublishWork200JSONResponse(detail), err
 }
@@ -118,6 +117,11 @@ func (c *change) requirePublicationControl() error {
 		return apperror.New(apperror.CodeInvalidTransition, "the work's visibility is %s", c.work.Visibility)
 	}
 	return nil
+}
+
+func (c *change) publishWork() error {
+	c.readerEvent = events.Event{Type: events.ChapterPublished, WorkID: c.work.ID}
+	return publication.PublishWork(c.tx, c.work.ID, c.now)
 }
 
 func (c *change) publishChapters(revisions []api.ChapterRevision) error {

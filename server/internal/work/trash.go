@@ -5,6 +5,8 @@ import (
 	"errors"
 	"time"
 
+	"github.com/google/uuid"
+
 	"talewick/server/api"
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
@@ -41,7 +43,7 @@ func (h *Handler) RestoreWork(ctx context.Context, request api.RestoreWorkReques
 		if err := c.updateWork(map[string]any{"deleted_at": nil}); err != nil || c.work.Visibility != api.VisibilityPublished {
 			return err
 		}
-		return publication.PublishWork(c.tx, c.work.ID, c.now)
+		return c.publishWork()
 	})
 }
 
@@ -77,6 +79,7 @@ func (h *Handler) RestoreChapter(ctx context.Context, request api.RestoreChapter
 		if err := publication.RefreshListing(c.tx, c.work.ID, c.now); err != nil {
 			return err
 		}
+		c.announceChapters([]uuid.UUID{chapter.ID})
 		return publication.WriteChapterRecord(c.tx, chapter, api.PublicationActionPublish, c.now)
 	})
 	return api.RestoreChapter204Response{}, err

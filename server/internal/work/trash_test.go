@@ -74,6 +74,19 @@ func TestRestoreReturnsPublishedTextWithItsDate(t *testing.T) {
 	})
 }
 
+func TestRestoreNotifiesLibraries(t *testing.T) {
+	forEachTrashTarget(t, func(t *testing.T, f fixture, path string) {
+		f.reader.Put("/library/"+f.work.ID.String(), nil).RequireStatus(http.StatusNoContent)
+		socket := f.OpenSocket(f.reader)
+		f.author.Delete(path).RequireStatus(http.StatusNoContent)
+		require.Equal(t, api.LiveEventTypeWorkUnavailable, socket.ReadEvent().Type)
+
+		f.author.Post(path+"/restore", nil).RequireStatus(http.StatusNoContent)
+
+		assert.Equal(t, api.LiveEventTypeChapterPublished, socket.ReadEvent().Type)
+	})
+}
+
 func TestRepeatedDeleteKeepsFirstTime(t *testing.T) {
 	forEachTrashTarget(t, func(t *testing.T, f fixture, path string) {
 		f.author.Delete(path).RequireStatus(http.StatusNoContent)

@@ -24,7 +24,6 @@ func (c *client) attachCover() {
 	_ = sleep(c.ctx, coverInterval)
 }
 
-// buildCoverUpload ignores the writers' errors, because a bytes.Buffer returns none.
 func buildCoverUpload() load.RawBody {
 	var content bytes.Buffer
 	_ = png.Encode(&content, image.NewGray(image.Rect(0, 0, 200, 300)))

@@ -42,7 +42,7 @@ func (s *Server) newRouter(handlers api.StrictServerInterface) (http.Handler, er
 		HandlerErrorFunc:         abortWithError,
 		ResponseErrorHandlerFunc: abortWithError,
 	})
-	api.RegisterHandlersWithOptions(engine.Group("", guard.handleRequest), strictHandler, api.GinServerOptions{
+	api.RegisterHandlersWithOptions(engine.Group("", guard.handleRequest, setContentLength), strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, _ error, _ int) {
 			abortWithError(c, apperror.New(apperror.CodeValidationFailed, "a parameter has an invalid format"))
 		},

@@ -29,11 +29,12 @@ const (
 
 // pushStatement checks the author and the revision, snapshots the previous text if that is due, saves the
 // new one and stores the mutation, in one round trip. Its parameters are numbered so that the body is sent once.
+// Every part reads chapters as it was before the update, and previous has no body, which a join would decompress.
 // The samples detect a replacement by other text of the same length. split_part returns the whole body for a
 // missing sample, and is several times faster than strpos, which counts the characters before a match.
 const pushStatement = `
 	WITH previous AS MATERIALIZED (
-		SELECT chapters.id, chapters.revision, chapters.title, body, word_count, chapters.updated_at, published_revision,
+		SELECT
 			CASE
 				WHEN octet_length($6::text) * 5 < octet_length(body) * 4
 					OR (SELECT count(*) FROM unnest(body_samples) AS sample WHERE split_part($6, sample, 1) = $6) >= 2 THEN 'large_deletion'
@@ -48,11 +49,11 @@ const pushStatement = `
 		RETURNING chapters.revision
 	), snapshot AS (
 		INSERT INTO chapter_versions (id, chapter_id, revision, title, body, word_count, reason, created_at)
-		SELECT gen_random_uuid(), id, previous.revision, title, body, word_count, reason,
+		SELECT gen_random_uuid(), id, chapters.revision, title, body, word_count, reason,
 			CASE reason WHEN 'autosave' THEN updated_at ELSE $9 END
-		FROM previous, saved
-		WHERE reason = 'large_deletion'
-			OR (reason = 'autosave' AND octet_length(body) > 0 AND published_revision IS DISTINCT FROM previous.revision)
+		FROM previous, saved, chapters
+		WHERE chapters.id = $1 AND (reason = 'large_deletion'
+			OR (reason = 'autosave' AND octet_length(body) > 0 AND published_revision IS DISTINCT FROM chapters.revision))
 	)
 	INSERT INTO chapter_mutations (chapter_id, mutation_id, revision, created_at) SELECT $1, $11, revision, $9 FROM saved`
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
-import { LeaveGuard } from '@/components/write/leaveGuard';
+import { LeaveGuard } from '@/components/ui/leaveGuard';
 import { useAppealClaim } from '@/hooks/claims/useAppealClaim';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { appealSchema, MAX_STATEMENT_LENGTH } from '@/lib/claims/schemas';

@@ -3,9 +3,9 @@ import { type ReactNode, useEffect } from 'react';
 import { Button } from '@/components/ui/button';
 import { FieldMessage } from '@/components/ui/fieldMessage';
 import { Header } from '@/components/ui/header';
+import { LeaveGuard } from '@/components/ui/leaveGuard';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
-import { LeaveGuard } from '@/components/write/leaveGuard';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 

@@ -7,6 +7,7 @@ import type { App } from './app';
 import type { backend } from './backend';
 import { ROOT_DIRECTORY } from './environment';
 import { expect, test } from './fixtures';
+import { scaleText } from './textScale';
 
 type SceneFixtures = {
   app: App;
@@ -15,6 +16,13 @@ type SceneFixtures = {
   openDevice: () => Promise<App>;
 };
 
+const PHONE = { width: 390, height: 844 };
+const OTHER_VIEWPORTS = {
+  'small-phone': { width: 360, height: 640 },
+  tablet: { width: 834, height: 1194 },
+  'tablet-landscape': { width: 1194, height: 834 },
+};
+const LARGE_FONT_SCALE = 2;
 /** Reanimated drives transitions from JavaScript, where Playwright cannot fast-forward them. */
 const TRANSITION_SETTLE_MS = 600;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
@@ -31,15 +39,30 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves the state that `arrange` leaves as screenshots/<viewport>/<name>.png, and checks it with axe. */
-export function defineScene(name: string, arrange: (fixtures: SceneFixtures) => Promise<void>) {
-  test(name, async ({ app, page, backend, openDevice }, { project }) => {
-    await arrange({ app, page, backend, openDevice });
-    await page.waitForTimeout(TRANSITION_SETTLE_MS);
+async function saveScreenshot(page: Page, variant: string, name: string) {
+  await page.waitForTimeout(TRANSITION_SETTLE_MS);
+  await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`) });
+}
 
-    await page.screenshot({
-      path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
-    });
-    expect(await findAccessibilityViolations(page), 'accessibility violations').toEqual([]);
+/**
+ * Checks the state that `arrange` leaves with axe, and saves it as screenshots/<variant>/<name>.png.
+ * The window is resized around that one state, as rotation and split view resize it.
+ */
+export function defineScene(name: string, arrange: (fixtures: SceneFixtures) => Promise<void>) {
+  test(name, async ({ app, page, backend, openDevice }) => {
+    await arrange({ app, page, backend, openDevice });
+    await saveScreenshot(page, 'phone', name);
+    const violations = await findAccessibilityViolations(page);
+
+    for (const [variant, viewport] of Object.entries(OTHER_VIEWPORTS)) {
+      await page.setViewportSize(viewport);
+      await saveScreenshot(page, variant, name);
+    }
+    await page.setViewportSize(PHONE);
+    await page.waitForTimeout(TRANSITION_SETTLE_MS);
+    await scaleText(page, LARGE_FONT_SCALE);
+    await saveScreenshot(page, 'large-text', name);
+
+    expect(violations, 'accessibility violations').toEqual([]);
   });
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ClaimNotices } from '@/components/claims/claimNotices';
+import { AccountEffects } from '@/components/account/accountEffects';
 import { OverlayHost } from '@/components/ui/overlayHost';
 import { colors } from '@/lib/theme/colors';
 import { useDeviceStateTracking } from '@/providers/connectivity';
@@ -24,7 +24,7 @@ function AccountProviders({ children }: ProvidersProps) {
         <SyncProvider>
           <ReadingProvider>
             <LiveUpdatesProvider>
-              {user && <ClaimNotices />}
+              {user && <AccountEffects />}
               <OverlayHost>{children}</OverlayHost>
             </LiveUpdatesProvider>
           </ReadingProvider>

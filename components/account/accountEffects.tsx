@@ -1,8 +1,8 @@
 import { useDecisionNotices } from '@/hooks/claims/useDecisionNotices';
 import { useKeepRefusedReports } from '@/hooks/claims/useUnsentReports';
 
-/** Follows the signed-in user's claims on every screen. */
-export function ClaimNotices() {
+/** Runs the signed-in account's effects that belong to no screen. */
+export function AccountEffects() {
   useDecisionNotices();
   useKeepRefusedReports();
   return null;

@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from './errors';
@@ -16,17 +17,29 @@ function createClient() {
   return queryClient;
 }
 
-async function saveAndRestore(queryClient: QueryClient, restoringAccountId = 'first') {
+async function restoreClient(accountId = 'first') {
+  const queryClient = new QueryClient();
+  await persistQueryClientRestore({ queryClient, ...createQueryPersistence(accountId).options });
+  return queryClient;
+}
+
+async function saveAndRestore(queryClient: QueryClient, restoringAccountId?: string) {
   const persistence = createQueryPersistence('first');
   persistence.enableWrites();
   await persistQueryClientSave({ queryClient, ...persistence.options });
-  const restoredClient = new QueryClient();
-  await persistQueryClientRestore({
-    queryClient: restoredClient,
-    ...createQueryPersistence(restoringAccountId).options,
-  });
-  return restoredClient;
+  return restoreClient(restoringAccountId);
 }
+
+/** Returns a client that is persisted on each change, as it is in the app. */
+function createSubscribedClient() {
+  const queryClient = createClient();
+  const persistence = createQueryPersistence('first');
+  persistence.enableWrites();
+  persistQueryClientSubscribe({ queryClient, ...persistence.options });
+  return queryClient;
+}
+
+afterEach(() => jest.useRealTimers());
 
 async function createClientWithFailedRefetch(status: number) {
   const queryClient = createClient();
@@ -47,6 +60,42 @@ it('restores only the queries marked as persisted', async () => {
   const restoredClient = await saveAndRestore(queryClient);
 
   expect(restoredClient.getQueriesData({})).toEqual([[['persisted'], 'work']]);
+});
+
+it('restores a query as stale, however recent its data', async () => {
+  const queryClient = createClient();
+  queryClient.setQueryData(['persisted'], 'work');
+
+  const restoredClient = await saveAndRestore(queryClient);
+
+  const query = restoredClient.getQueryCache().find({ queryKey: ['persisted'] });
+  expect(query?.isStaleByTime(Infinity)).toBe(true);
+});
+
+it('stores a change of data without delay, also straight after another', async () => {
+  jest.useFakeTimers();
+  const queryClient = createSubscribedClient();
+  queryClient.setQueryData(['persisted'], 'first');
+  await jest.advanceTimersByTimeAsync(1);
+
+  queryClient.setQueryData(['persisted'], 'second');
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect((await restoreClient()).getQueryData(['persisted'])).toBe('second');
+});
+
+it('writes nothing for a refetch that returns equal data', async () => {
+  jest.useFakeTimers();
+  const queryClient = createSubscribedClient();
+  const query = { queryKey: ['persisted'], queryFn: () => ({ title: 'Tide' }) };
+  await queryClient.prefetchQuery(query);
+  await jest.advanceTimersByTimeAsync(1);
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  await queryClient.prefetchQuery(query);
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 it('restores nothing for another account', async () => {

@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import { shallow } from 'zustand/shallow';
 
 import { createAccountStorage } from '@/lib/storage/accountStorage';
 
@@ -13,13 +14,13 @@ const CACHE_VERSION = '1';
 export const MAX_PERSISTED_LENGTH = 600_000;
 
 /** Data outlives an outage, but not the server's refusal to show it. */
-export function shouldPersistQuery({ meta, state }: Pick<Query, 'meta' | 'state'>): boolean {
+function shouldPersistQuery({ meta, state }: Pick<Query, 'meta' | 'state'>): boolean {
   if (!meta?.isPersisted || state.data === undefined) return false;
   return state.error === null || isTransientError(state.error);
 }
 
 /** Serializes the most recently updated queries that fit in `MAX_PERSISTED_LENGTH`. */
-export function serializeQueryCache(client: PersistedClient): string {
+function serializeQueryCache(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
@@ -33,6 +34,8 @@ export function serializeQueryCache(client: PersistedClient): string {
       status: 'success' as const,
       error: null,
       fetchFailureReason: null,
+      // Whatever its age, the data can predate a change made just before the app was killed.
+      isInvalidated: true,
     };
     const persistedQuery = { ...query, state };
     const queryLength = JSON.stringify(persistedQuery).length;
@@ -43,6 +46,20 @@ export function serializeQueryCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** Most cache events, such as the start of a fetch, change no persisted data and need no write. */
+function skipUnchangedData(persister: Persister): Persister {
+  let persistedData: unknown[] | undefined;
+  return {
+    ...persister,
+    persistClient(client) {
+      const data = client.clientState.queries.map(({ state }) => state.data);
+      if (shallow(data, persistedData)) return;
+      persistedData = data;
+      return persister.persistClient(client);
+    },
+  };
+}
+
 export function createQueryPersistence(accountId: string) {
   const storage = createAccountStorage(accountId);
   let isWritable = false;
@@ -50,6 +67,8 @@ export function createQueryPersistence(accountId: string) {
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEY,
     serialize: serializeQueryCache,
+    // The app can be killed at any moment, and must then show offline what it showed before.
+    throttleTime: 0,
     storage: {
       getItem: (key) => storage.read<string>(key),
       setItem: async (key, value) => {
@@ -61,14 +80,14 @@ export function createQueryPersistence(accountId: string) {
 
   return {
     options: {
-      persister,
+      persister: skipUnchangedData(persister),
       buster: CACHE_VERSION,
       // However long the device was offline, the last known Library beats an empty screen.
       maxAge: Infinity,
       dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
     },
 
-    /** Returns the function that disables writes, which keeps a throttled one from undoing a wipe. */
+    /** Returns the function that disables writes, which keeps a late response from undoing a wipe. */
     enableWrites() {
       isWritable = true;
       return () => {

@@ -1,9 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { LibraryEntry } from '@/lib/api/schema.gen';
+import { createLibraryEntry, createSaveWrite } from '@/lib/library/libraryWrites';
+import { createAccountStorage } from '@/lib/storage/accountStorage';
+import { createWriteQueue } from '@/lib/sync/writeQueue';
 import { createFakeApi } from '@/test/fakeApi';
 import { buildLibraryEntry, buildProgress, buildSampleWork } from '@/test/library';
 import { renderWithProviders, setOnline } from '@/test/render';
+import { buildUser } from '@/test/users';
 
 import { LibraryScreen } from './libraryScreen';
 
@@ -47,6 +51,21 @@ describe('Library', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
 
     await waitFor(() => expect(app.getPathname()).toBe('/work/work-1/continue'));
+  });
+
+  it('lists a save that was queued before a restart, with nothing cached', async () => {
+    const user = buildUser();
+    const queue = createWriteQueue({
+      storage: createAccountStorage(user.id),
+      canSend: () => false,
+      sendWrite: jest.fn(),
+      onDeferred: jest.fn(),
+    });
+    await queue.enqueue(createSaveWrite(createLibraryEntry(buildSampleWork())));
+
+    await renderWithProviders(<LibraryScreen />, { user, isOnline: false });
+
+    expect(await screen.findByLabelText(/^The Salt Cartographer, by/)).toBeOnTheScreen();
   });
 
   it('filters while offline', async () => {

@@ -7,7 +7,6 @@ import { usePendingWrites } from '@/hooks/sync/usePendingWrites';
 import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { flattenPages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
-import type { WorkDetail } from '@/lib/api/schema.gen';
 import { buildLibraryEntries, type LibraryFilter } from '@/lib/library/entries';
 import { useIsOnline } from '@/providers/connectivity';
 
@@ -50,7 +49,6 @@ export function useLibrary(filter: LibraryFilter) {
   const entries = buildLibraryEntries(flattenPages(list.data ?? fullList.data), filter, {
     pendingWrites,
     readingByWork,
-    getCachedWork: (workId) => queryClient.getQueryData<WorkDetail>(queryKeys.work(workId)),
   });
 
   return {

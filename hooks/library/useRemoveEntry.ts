@@ -1,4 +1,5 @@
 import type { LibraryEntry } from '@/lib/api/schema.gen';
+import { createRemovalWrite, createSaveWrite } from '@/lib/library/libraryWrites';
 import { showToast } from '@/lib/toast';
 
 import { useQueueWrite } from './useQueueWrite';
@@ -7,11 +8,12 @@ import { useQueueWrite } from './useQueueWrite';
 export function useRemoveEntry(): (entry: LibraryEntry) => void {
   const queueWrite = useQueueWrite();
 
-  async function removeEntry({ workId, availability }: LibraryEntry) {
-    if (!(await queueWrite({ kind: 'setSaved', workId, isSaved: false }))) return;
-    const undo = () => void queueWrite({ kind: 'setSaved', workId, isSaved: true });
+  async function removeEntry(entry: LibraryEntry) {
+    if (!(await queueWrite(createRemovalWrite(entry.workId)))) return;
+    const undo = () => void queueWrite(createSaveWrite(entry));
     // The server would refuse to save an unavailable work again.
-    const action = availability === 'available' ? { label: 'Undo', onPress: undo } : undefined;
+    const action =
+      entry.availability === 'available' ? { label: 'Undo', onPress: undo } : undefined;
     showToast('Removed from your Library.', { action });
   }
 

@@ -1,4 +1,9 @@
 import type { WorkDetail } from '@/lib/api/schema.gen';
+import {
+  createLibraryEntry,
+  createRemovalWrite,
+  createSaveWrite,
+} from '@/lib/library/libraryWrites';
 
 import { useQueueWrite } from './useQueueWrite';
 
@@ -8,6 +13,9 @@ export function useSaveWork(work: WorkDetail) {
   const { isSaved } = work.viewer;
   return {
     isSaved,
-    toggleSaved: () => void queueWrite({ kind: 'setSaved', workId: work.id, isSaved: !isSaved }),
+    toggleSaved: () =>
+      void queueWrite(
+        isSaved ? createRemovalWrite(work.id) : createSaveWrite(createLibraryEntry(work)),
+      ),
   };
 }

@@ -9,7 +9,7 @@ export function useRecordOpening({ work, chapter }: ChapterContext, isTextShown:
   const { progress, storage } = useReading();
 
   const recordOpening = useEffectEvent(() => {
-    progress.recordOpening(work.id, chapter.id);
+    progress.recordOpening(work, chapter.id);
     Promise.all([storage.storeWork(work), storage.markChapterUsed(chapter.id)]).catch(
       reportStorageError,
     );

@@ -7,6 +7,12 @@ import {
   type LibraryFilter,
   type LocalLibraryState,
 } from './entries';
+import {
+  createLibraryEntry,
+  createReadWrite,
+  createRemovalWrite,
+  createSaveWrite,
+} from './libraryWrites';
 
 const EARLIER = '2025-10-01T00:00:00Z';
 const LATER = '2026-01-01T00:00:00Z';
@@ -16,6 +22,8 @@ const kite = buildLibraryEntry({
   work: buildSampleWork({ id: 'kite', title: 'L’Été du Cerf-Volant' }),
   lastOpenedAt: EARLIER,
 });
+
+const orchard = buildSampleWork({ id: 'orchard' });
 
 function listEntries(
   serverEntries: LibraryEntry[],
@@ -28,7 +36,6 @@ function listEntries(
     {
       pendingWrites: [],
       readingByWork: {},
-      getCachedWork: (id) => buildSampleWork({ id }),
       ...local,
     },
   );
@@ -71,19 +78,19 @@ describe('buildLibraryEntries', () => {
   });
 
   it('lists a queued save first', () => {
-    const pendingWrites = [{ kind: 'setSaved', workId: 'orchard', isSaved: true }] as const;
+    const pendingWrites = [createSaveWrite(createLibraryEntry(orchard))];
 
     expect(getWorkIds(listEntries([salt], { pendingWrites }))).toEqual(['orchard', salt.workId]);
   });
 
   it('lists a queued save once when the server already has it', () => {
-    const pendingWrites = [{ kind: 'setSaved', workId: 'kite', isSaved: true }] as const;
+    const pendingWrites = [createSaveWrite(kite)];
 
     expect(getWorkIds(listEntries([kite], { pendingWrites }))).toEqual(['kite']);
   });
 
   it('hides a queued removal from the saved view only', () => {
-    const pendingWrites = [{ kind: 'setSaved', workId: 'kite', isSaved: false }] as const;
+    const pendingWrites = [createRemovalWrite('kite')];
 
     expect(listEntries([kite], { pendingWrites })).toEqual([]);
     expect(getWorkIds(listEntries([kite], { pendingWrites, view: 'recent' }))).toEqual(['kite']);
@@ -91,8 +98,9 @@ describe('buildLibraryEntries', () => {
 
   it('lists an unsaved work read offline in the recent view only', () => {
     const pendingWrites = [
-      { kind: 'recordRead', workId: 'orchard', chapterId: 'chapter-1', readAt: LATER },
-    ] as const;
+      createReadWrite(orchard, 'chapter-1'),
+      createReadWrite(orchard, 'chapter-2'),
+    ];
 
     expect(listEntries([], { pendingWrites })).toEqual([]);
     expect(getWorkIds(listEntries([], { pendingWrites, view: 'recent' }))).toEqual(['orchard']);

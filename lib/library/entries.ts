@@ -1,8 +1,11 @@
-import type { LibraryEntry, LibraryView, WorkDetail } from '@/lib/api/schema.gen';
+import type { LibraryEntry, LibraryView } from '@/lib/api/schema.gen';
 import { matchesQuery } from '@/lib/matchesQuery';
+import { FINISHED_PCT } from '@/lib/reading/position';
 import { selectNewestProgress } from '@/lib/reading/progress';
 import type { ReadingRecord } from '@/lib/reading/readingRecord';
 import type { WriteOf } from '@/lib/sync/writes';
+
+import { applySave, findUnlistedEntry } from './libraryWrites';
 
 export type LibraryFilter = { view: LibraryView; query: string };
 
@@ -10,56 +13,28 @@ export type LibraryFilter = { view: LibraryView; query: string };
 export type LocalLibraryState = {
   pendingWrites: readonly (WriteOf<'setSaved'> | WriteOf<'recordRead'>)[];
   readingByWork: Record<string, Pick<ReadingRecord, 'progress' | 'openedAt'> | undefined>;
-  getCachedWork: (workId: string) => WorkDetail | undefined;
 };
-
-// Later than every real timestamp.
-const LATEST_TIMESTAMP = '9999-12-31T00:00:00Z';
 
 function isLater(first: string, second: string): boolean {
   return Date.parse(first) > Date.parse(second);
 }
 
-function createEntry(work: WorkDetail, lastOpenedAt: string): LibraryEntry {
-  const { progress, isSaved } = work.viewer;
-  const chapterIndex = work.chapters.findIndex(({ id }) => id === progress?.chapterId);
-  const chapter = work.chapters[chapterIndex];
-  return {
-    workId: work.id,
-    availability: 'available',
-    work,
-    isSaved,
-    lastOpenedAt,
-    newChapterCount: 0,
-    progress,
-    progressChapter: chapter ? { title: chapter.title, number: chapterIndex + 1 } : null,
-  };
-}
-
-/** Entries for works that were saved or first opened while their write is still queued. */
-function createPendingEntries(
-  listedEntries: readonly LibraryEntry[],
+/** Adds the works that were saved or first opened while their write is still queued. */
+function addPendingEntries(
+  serverEntries: readonly LibraryEntry[],
   view: LibraryView,
-  { pendingWrites, getCachedWork }: LocalLibraryState,
+  { pendingWrites }: LocalLibraryState,
 ): LibraryEntry[] {
-  const listedIds = new Set(listedEntries.map(({ workId }) => workId));
-  const entriesByWork = new Map<string, LibraryEntry>();
+  const entries = [...serverEntries];
   for (const write of pendingWrites) {
-    const addsToView = write.kind === (view === 'recent' ? 'recordRead' : 'setSaved');
-    const work = addsToView && !listedIds.has(write.workId) && getCachedWork(write.workId);
-    if (!work) continue;
-    // The server will stamp a save with the time that it arrives.
-    const lastOpenedAt = write.kind === 'recordRead' ? write.readAt : LATEST_TIMESTAMP;
-    entriesByWork.set(work.id, createEntry(work, lastOpenedAt));
+    const entry = findUnlistedEntry(entries, write, view);
+    if (entry) entries.unshift(entry);
   }
-  return [...entriesByWork.values()].reverse();
+  return entries;
 }
 
 function applyLocalState(entry: LibraryEntry, local: LocalLibraryState): LibraryEntry {
-  const merged = { ...entry };
-  for (const write of local.pendingWrites) {
-    if (write.kind === 'setSaved' && write.workId === entry.workId) merged.isSaved = write.isSaved;
-  }
+  const merged = { ...local.pendingWrites.reduce(applySave, entry) };
 
   const record = local.readingByWork[entry.workId];
   if (!record || !entry.work) return merged;
@@ -89,7 +64,7 @@ export function buildLibraryEntries(
   filter: LibraryFilter,
   local: LocalLibraryState,
 ): LibraryEntry[] {
-  return [...createPendingEntries(serverEntries, filter.view, local), ...serverEntries]
+  return addPendingEntries(serverEntries, filter.view, local)
     .map((entry) => applyLocalState(entry, local))
     .filter((entry) => matchesFilter(entry, filter))
     .sort((first, second) => Date.parse(second.lastOpenedAt) - Date.parse(first.lastOpenedAt));
@@ -99,6 +74,6 @@ export function buildLibraryEntries(
 export function findContinueEntry(entries: readonly LibraryEntry[]): LibraryEntry | undefined {
   return entries.find(({ work, progress, progressChapter }) => {
     if (!work || !progress) return false;
-    return progress.offsetPct < 100 || progressChapter?.number !== work.chapterCount;
+    return progress.offsetPct < FINISHED_PCT || progressChapter?.number !== work.chapterCount;
   });
 }

@@ -1,29 +1,36 @@
 import type { WorkDetail } from '@/lib/api/schema.gen';
-import type { WriteOf } from '@/lib/sync/writes';
-
-type ViewerWrite = WriteOf<'setSaved'> | WriteOf<'setRating'>;
-
-function applyWrite(work: WorkDetail, write: ViewerWrite): WorkDetail {
-  const { viewer } = work;
-  if (write.kind === 'setSaved') {
-    return {
-      ...work,
-      saveCount: work.saveCount + Number(write.isSaved) - Number(viewer.isSaved),
-      viewer: { ...viewer, isSaved: write.isSaved },
-    };
-  }
-  return {
-    ...work,
-    ratingSum: work.ratingSum + (write.stars ?? 0) - (viewer.stars ?? 0),
-    ratingCount: work.ratingCount + Number(write.stars !== null) - Number(viewer.stars !== null),
-    viewer: { ...viewer, stars: write.stars },
-  };
-}
+import type { Write } from '@/lib/sync/writes';
 
 /**
- * Returns `work` as it will be once the server has `writes`. Totals move by the difference from the
+ * Returns `work` as it is once the server has `write`. Totals move by the difference from the
  * viewer's current state, so a write that the server already applied changes nothing.
  */
-export function applyPendingWrites(work: WorkDetail, writes: readonly ViewerWrite[]): WorkDetail {
-  return writes.filter(({ workId }) => workId === work.id).reduce(applyWrite, work);
+export function applyViewerWrite(work: WorkDetail, write: Write): WorkDetail {
+  const { viewer } = work;
+  switch (write.kind) {
+    case 'setSaved':
+      return {
+        ...work,
+        saveCount: work.saveCount + Number(write.isSaved) - Number(viewer.isSaved),
+        viewer: { ...viewer, isSaved: write.isSaved },
+      };
+    case 'setRating':
+      return {
+        ...work,
+        ratingSum: work.ratingSum + (write.stars ?? 0) - (viewer.stars ?? 0),
+        ratingCount:
+          work.ratingCount + Number(write.stars !== null) - Number(viewer.stars !== null),
+        viewer: { ...viewer, stars: write.stars },
+      };
+    case 'recordRead': {
+      const readChapterIds = [...new Set([...viewer.readChapterIds, write.chapterId])];
+      return { ...work, viewer: { ...viewer, readChapterIds } };
+    }
+    default:
+      return work;
+  }
+}
+
+export function applyPendingWrites(work: WorkDetail, writes: readonly Write[]): WorkDetail {
+  return writes.filter(({ workId }) => workId === work.id).reduce(applyViewerWrite, work);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { openAccountDatabase } from '@/lib/storage/database';
+import { buildSampleWork } from '@/test/library';
 
 import { createProgressRecorder, PROGRESS_WRITE_INTERVAL_MS } from './progressRecorder';
 import { findOpeningPosition } from './readingRecord';
@@ -76,7 +77,7 @@ describe('createProgressRecorder', () => {
   it('queues a read, and no progress, for an opening', async () => {
     const { recorder, enqueueWrite } = await startRecorder();
 
-    recorder.recordOpening(WORK_ID, 'chapter-3');
+    recorder.recordOpening(buildSampleWork({ id: WORK_ID }), 'chapter-3');
     jest.advanceTimersByTime(PROGRESS_WRITE_INTERVAL_MS);
 
     expect(enqueueWrite.mock.calls).toMatchObject([

@@ -1,6 +1,8 @@
 import debounce from 'lodash.debounce';
 import { createStore } from 'zustand/vanilla';
 
+import type { WorkDetail } from '@/lib/api/schema.gen';
+import { createReadWrite } from '@/lib/library/libraryWrites';
 import type { Database } from '@/lib/storage/database';
 import { readingRecords } from '@/lib/storage/readingSchema';
 import type { Write } from '@/lib/sync/writes';
@@ -88,10 +90,10 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
       store.setState({ isLoaded: true });
     },
 
-    recordOpening(workId: string, chapterId: string) {
-      const readAt = new Date().toISOString();
-      setRecord(workId, applyOpening(getRecord(workId), chapterId, readAt));
-      enqueueWrite({ kind: 'recordRead', workId, chapterId, readAt }).catch(onStorageError);
+    recordOpening(work: WorkDetail, chapterId: string) {
+      const write = createReadWrite(work, chapterId);
+      setRecord(work.id, applyOpening(getRecord(work.id), chapterId, write.readAt));
+      enqueueWrite(write).catch(onStorageError);
     },
 
     recordProgress(

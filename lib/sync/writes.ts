@@ -1,4 +1,4 @@
-import type { ClaimRequest, WorkPatch } from '@/lib/api/schema.gen';
+import type { ClaimRequest, LibraryEntry, WorkPatch } from '@/lib/api/schema.gen';
 
 type Queued<Kind extends string, Fields = unknown> = { kind: Kind; workId: string } & Fields;
 
@@ -14,13 +14,16 @@ export type AuthoringWrite =
 /** What the trash shows of a deletion that the server has not received yet. */
 type TrashedItem = { title: string; wordCount: number; at: string };
 
+/** The Library's row for the work until the server lists it. It is not sent. */
+type PendingEntry = { entry: LibraryEntry };
+
 type ReadingWrite =
   | Queued<
       'saveProgress',
       { chapterId: string; offsetPct: number; anchorText?: string; updatedAt: string }
     >
-  | Queued<'recordRead', { chapterId: string; readAt: string }>
-  | Queued<'setSaved', { isSaved: boolean }>
+  | Queued<'recordRead', PendingEntry & { chapterId: string; readAt: string }>
+  | Queued<'setSaved', (PendingEntry & { isSaved: true }) | { isSaved: false }>
   | Queued<'setRating', { stars: number | null }>
   // A report about an author carries the author's id as `workId`, which only orders the queue.
   | Queued<'fileClaim', { claim: ClaimRequest; subjectName: string }>;

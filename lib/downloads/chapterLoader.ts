@@ -15,7 +15,8 @@ export function createChapterLoader(
       const stored = await storage.readChapter(chapterId).catch(onStorageError);
       if (stored) return stored;
       const chapter = await api.fetchChapter(chapterId);
-      storage.cacheChapter(chapter).catch(onStorageError);
+      // Awaited, so that text that was shown is also there after the app is killed.
+      await storage.cacheChapter(chapter).catch(onStorageError);
       return chapter;
     },
 

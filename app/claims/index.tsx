@@ -4,5 +4,5 @@ import { OwnClaimsScreen } from '@/components/claims/ownClaimsScreen';
 
 export default function OwnClaimsRoute() {
   const { role } = useLocalSearchParams<{ role?: string }>();
-  return <OwnClaimsScreen initialRole={role === 'claimant' ? role : 'author'} />;
+  return <OwnClaimsScreen claimRole={role === 'claimant' ? role : 'author'} />;
 }

@@ -2,25 +2,28 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
+import { FormField } from '@/components/ui/formField';
 import { LeaveGuard } from '@/components/ui/leaveGuard';
 import { useAppealClaim } from '@/hooks/claims/useAppealClaim';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import type { Claim } from '@/lib/api/schema.gen';
 import { appealSchema, MAX_STATEMENT_LENGTH } from '@/lib/claims/schemas';
 import { showToast } from '@/lib/toast';
-
-import { FormField } from './formField';
 
 const ERROR_MESSAGES = {
   invalid_transition:
     'This takedown can’t be appealed any more: it was already appealed or reversed, or its 30 days have passed.',
 };
 
-type AppealSheetProps = { claimId: string; isOpen: boolean; onClose: () => void };
+type AppealSheetProps = { claim: Claim; isOpen: boolean; onClose: () => void };
 
 /** Keeps the typed appeal while closed, and asks before its screen discards it. */
-export function AppealSheet({ claimId, isOpen, onClose }: AppealSheetProps) {
+export function AppealSheet({ claim, isOpen, onClose }: AppealSheetProps) {
   const form = useForm({ resolver: zodResolver(appealSchema), defaultValues: { appealText: '' } });
-  const appeal = useAppealClaim(claimId);
+  const appeal = useAppealClaim(claim.id);
+
+  // After a lost response, the refetched claim shows that the appeal arrived.
+  const isUnsent = claim.appealText === null;
 
   function finishAppeal() {
     onClose();
@@ -30,7 +33,7 @@ export function AppealSheet({ claimId, isOpen, onClose }: AppealSheetProps) {
   return (
     <>
       <ConfirmSheet
-        isOpen={isOpen}
+        isOpen={isOpen && isUnsent}
         onClose={onClose}
         title="Appeal this takedown"
         message="You can appeal once. A moderator and the person who reported the work will read it."
@@ -50,7 +53,7 @@ export function AppealSheet({ claimId, isOpen, onClose }: AppealSheetProps) {
         />
       </ConfirmSheet>
       <LeaveGuard
-        isActive={form.formState.isDirty && !appeal.isSuccess}
+        isActive={form.formState.isDirty && isUnsent}
         title="Leave without appealing?"
         message="Your appeal hasn’t been sent, and what you wrote will be lost."
       />

@@ -9,6 +9,7 @@ import { canAppeal } from '@/lib/claims/appeal';
 
 import { ClaimHeading } from './claimHeading';
 import { ClaimTimeline } from './claimTimeline';
+import { SubjectRowSkeleton } from './subjectRow';
 
 export function ClaimCard({ claim, onPress }: { claim: Claim; onPress: () => void }) {
   return (
@@ -31,13 +32,7 @@ export function ClaimCardsSkeleton() {
     <View className="gap-3 px-5 pt-3">
       {[0, 1, 2].map((index) => (
         <Card key={index} className="gap-3.5 p-3.5">
-          <View className="flex-row items-center gap-3">
-            <Skeleton className="h-[66px] w-11" />
-            <View className="flex-1 gap-2">
-              <Skeleton className="h-4 w-3/5" />
-              <Skeleton className="h-3 w-2/5" />
-            </View>
-          </View>
+          <SubjectRowSkeleton />
           <Skeleton className="h-3 w-full" />
           <Skeleton className="h-3 w-4/5" />
         </Card>

@@ -57,7 +57,13 @@ export function ClaimScreen({ claimId }: { claimId: string }) {
           </ScreenScrollView>
         )}
       </QueryView>
-      <AppealSheet claimId={claimId} isOpen={isAppealing} onClose={() => setIsAppealing(false)} />
+      {query.data && (
+        <AppealSheet
+          claim={query.data}
+          isOpen={isAppealing}
+          onClose={() => setIsAppealing(false)}
+        />
+      )}
     </Screen>
   );
 }

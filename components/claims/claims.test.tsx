@@ -128,6 +128,24 @@ describe('Appeal', () => {
     expect(await screen.findByText('Leave without appealing?')).toBeOnTheScreen();
   });
 
+  it('does not ask about a text that the server has, after a lost response', async () => {
+    const { api, getPathname } = await typeAppeal();
+    api.on(
+      'get',
+      '/claims/{id}',
+      buildClaim('appealed', { id: takedown.id, viewerRole: 'author' }),
+    );
+    api.on('post', '/claims/{id}/appeal', () => {
+      throw new TypeError('Network request failed');
+    });
+    await pressButton('Send appeal');
+    await screen.findByText('Your appeal');
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(getPathname()).toBe('/claims'));
+  });
+
   it('is not offered once the deadline has passed', async () => {
     const claim = { ...takedown, appealDeadline: new Date(Date.now() - 1000).toISOString() };
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Header } from '@/components/ui/header';
@@ -74,12 +73,15 @@ function OwnClaimList({ claimRole }: { claimRole: ClaimRole }) {
   );
 }
 
-export function OwnClaimsScreen({ initialRole }: { initialRole: ClaimRole }) {
-  const [role, setRole] = useState(initialRole);
+export function OwnClaimsScreen({ claimRole }: { claimRole: ClaimRole }) {
   return (
     <Screen header={<Header title="My Claims" />}>
-      <UnderlineTabs options={ROLE_OPTIONS} value={role} onChange={setRole} />
-      <OwnClaimList key={role} claimRole={role} />
+      <UnderlineTabs
+        options={ROLE_OPTIONS}
+        value={claimRole}
+        onChange={(role) => router.setParams({ role })}
+      />
+      <OwnClaimList key={claimRole} claimRole={claimRole} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Cover, type CoverWork } from '@/components/cover/cover';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { Author } from '@/lib/api/schema.gen';
 
@@ -44,6 +45,18 @@ export function SubjectRow({ title, details, work, author, trailing }: SubjectRo
         ))}
       </View>
       <View className="max-w-[35%]">{trailing}</View>
+    </View>
+  );
+}
+
+export function SubjectRowSkeleton() {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Skeleton className="h-[66px] w-11" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-3/5" />
+        <Skeleton className="h-3 w-2/5" />
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -13,16 +14,23 @@ import type { UnsentReport } from '@/lib/claims/refusedReports';
 
 import { Detail } from './claimDetails';
 
-function DiscardButton({ claimId }: { claimId: string }) {
+function RefusedReportActions({ claimId }: { claimId: string }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const discardReport = useDiscardRefusedReport();
   return (
-    <>
+    <View className="flex-row gap-3">
       <Button
         label="Discard"
         variant="secondary"
         size="small"
         onPress={() => setIsConfirming(true)}
+        className="flex-1"
+      />
+      <Button
+        label="Edit and resend"
+        size="small"
+        onPress={() => router.push(`/report?refusedId=${claimId}`)}
+        className="flex-1"
       />
       <ConfirmSheet
         isOpen={isConfirming}
@@ -36,32 +44,39 @@ function DiscardButton({ claimId }: { claimId: string }) {
           discardReport(claimId);
         }}
       />
-    </>
+    </View>
+  );
+}
+
+export function UnsentReportHeading({ report }: { report: UnsentReport }) {
+  const { subjectName, refusalMessage } = report;
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-3">
+        <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+          {subjectName}
+        </Text>
+        {refusalMessage ? (
+          <Badge label="Not sent" tone="danger" />
+        ) : (
+          <Badge label="Waiting" tone="warning" icon={Clock} />
+        )}
+      </View>
+      <Text variant="caption" color={refusalMessage ? 'danger' : 'textSecondary'}>
+        {refusalMessage ?? 'This report will be sent when Talewick is reachable.'}
+      </Text>
+    </View>
   );
 }
 
 export function UnsentReportCard({ report }: { report: UnsentReport }) {
-  const { claim, subjectName, refusalMessage } = report;
+  const { claim, refusalMessage } = report;
   return (
     <Card className="mx-5 mb-3 gap-3 p-3.5">
-      <View className="gap-1">
-        <View className="flex-row items-center gap-3">
-          <Text variant="cardTitle" numberOfLines={2} className="flex-1">
-            {subjectName}
-          </Text>
-          {refusalMessage ? (
-            <Badge label="Not sent" tone="danger" />
-          ) : (
-            <Badge label="Waiting" tone="warning" icon={Clock} />
-          )}
-        </View>
-        <Text variant="caption" color={refusalMessage ? 'danger' : 'textSecondary'}>
-          {refusalMessage ?? 'This report will be sent when Talewick is reachable.'}
-        </Text>
-      </View>
+      <UnsentReportHeading report={report} />
       <Detail label={CLAIM_KIND_LABELS[claim.kind ?? 'copyright']} text={claim.description} />
       {claim.originalSource ? <Detail label="Original source" text={claim.originalSource} /> : null}
-      {refusalMessage ? <DiscardButton claimId={claim.id} /> : null}
+      {refusalMessage ? <RefusedReportActions claimId={claim.id} /> : null}
     </Card>
   );
 }

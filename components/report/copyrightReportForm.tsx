@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FormField } from '@/components/claims/formField';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
 import { FieldMessage } from '@/components/ui/fieldMessage';
+import { FormField } from '@/components/ui/formField';
 import { Text } from '@/components/ui/text';
 import { useFileReport } from '@/hooks/claims/useFileReport';
 import { copyrightReportSchema, MAX_STATEMENT_LENGTH } from '@/lib/claims/schemas';
@@ -23,11 +23,16 @@ const STATEMENTS = [
   },
 ] as const;
 
-export function CopyrightReportForm({ title, subject, heading }: ReportFormProps) {
-  const filing = useFileReport(subject);
+export function CopyrightReportForm({ title, subject, heading, refusedClaim }: ReportFormProps) {
+  const filing = useFileReport(subject, refusedClaim?.id);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(copyrightReportSchema),
-    defaultValues: { description: '', originalSource: '', hasGoodFaith: false, isAccurate: false },
+    defaultValues: {
+      description: refusedClaim?.description ?? '',
+      originalSource: refusedClaim?.originalSource ?? '',
+      hasGoodFaith: false,
+      isAccurate: false,
+    },
   });
   const submitReport = handleSubmit(({ description, originalSource }) =>
     filing.mutate({ kind: 'copyright', description, originalSource, statementsConfirmed: true }),

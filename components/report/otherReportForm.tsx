@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FormField } from '@/components/claims/formField';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chipRow';
 import { FieldLabel } from '@/components/ui/fieldLabel';
 import { FieldMessage } from '@/components/ui/fieldMessage';
+import { FormField } from '@/components/ui/formField';
 import { Text } from '@/components/ui/text';
 import { useFileReport } from '@/hooks/claims/useFileReport';
 import { CLAIM_KIND_LABELS } from '@/lib/claims/labels';
@@ -14,17 +14,22 @@ import { MAX_STATEMENT_LENGTH, otherReportSchema } from '@/lib/claims/schemas';
 
 import { type ReportFormProps, ReportFormScreen } from './reportFormScreen';
 
+const REASONS = otherReportSchema.shape.kind.options;
+
 const PRIVACY_NOTES = {
   work: 'The author will see what you write here, but not your name or email.',
   author:
     'The author sees what you write only if a work is taken down, and never your name or email.',
 };
 
-export function OtherReportForm({ title, subject, heading }: ReportFormProps) {
-  const filing = useFileReport(subject);
+export function OtherReportForm({ title, subject, heading, refusedClaim }: ReportFormProps) {
+  const filing = useFileReport(subject, refusedClaim?.id);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(otherReportSchema),
-    defaultValues: { kind: undefined, description: '' },
+    defaultValues: {
+      kind: REASONS.find((kind) => kind === refusedClaim?.kind),
+      description: refusedClaim?.description ?? '',
+    },
   });
   const submitReport = handleSubmit((fields) => filing.mutate(fields));
 
@@ -38,7 +43,7 @@ export function OtherReportForm({ title, subject, heading }: ReportFormProps) {
           <View role="radiogroup" aria-label="Reason" className="gap-1">
             <FieldLabel>Reason</FieldLabel>
             <ChipRow wraps>
-              {otherReportSchema.shape.kind.options.map((kind) => (
+              {REASONS.map((kind) => (
                 <Chip
                   key={kind}
                   role="radio"

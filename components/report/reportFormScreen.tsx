@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -8,11 +7,17 @@ import { LeaveGuard } from '@/components/ui/leaveGuard';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
 import type { ReportSubject, useFileReport } from '@/hooks/claims/useFileReport';
-import { getReportErrorMessage } from '@/lib/claims/reportError';
+import { getErrorMessage } from '@/lib/api/errorMessage';
+import type { ClaimRequest } from '@/lib/api/schema.gen';
 import { goBack } from '@/lib/navigation';
-import { showToast } from '@/lib/toast';
 
-export type ReportFormProps = { title: string; subject: ReportSubject; heading: ReactNode };
+export type ReportFormProps = {
+  title: string;
+  subject: ReportSubject;
+  heading: ReactNode;
+  /** The refused report whose text the form starts with. */
+  refusedClaim?: ClaimRequest;
+};
 
 type ReportFormScreenProps = {
   title: string;
@@ -22,35 +27,23 @@ type ReportFormScreenProps = {
   children: ReactNode;
 };
 
-function showSentToast() {
-  showToast('Report sent. A moderator will review it.', {
-    tone: 'success',
-    action: { label: 'View', onPress: () => router.push('/claims?role=claimant') },
-  });
-}
-
-/** Closes once the report is sent or queued, and asks before it closes otherwise. */
+/** Closes once the report is queued, and asks before it closes otherwise. */
 export function ReportFormScreen(props: ReportFormScreenProps) {
   const { title, filing, formState, onSubmit, children } = props;
   const { isDirty, isSubmitted, isValid } = formState;
-  const outcome = filing.data;
+  const { isSuccess } = filing;
 
-  // Runs after the render that deactivates the guard. The queue announces a queued report.
+  // In an effect, so that the guard below is already inactive.
   useEffect(() => {
-    if (outcome === 'sent') showSentToast();
-    if (outcome) goBack();
-  }, [outcome]);
+    if (isSuccess) goBack();
+  }, [isSuccess]);
 
   // The field with the error may be scrolled out of view.
   const formError = isSubmitted && !isValid ? 'Check the marked fields above.' : null;
   const footer = (
     <>
-      <FieldMessage error={formError ?? (filing.error && getReportErrorMessage(filing.error))} />
-      <Button
-        label="Send report"
-        isLoading={filing.isPending || filing.isSuccess}
-        onPress={onSubmit}
-      />
+      <FieldMessage error={formError ?? (filing.error && getErrorMessage(filing.error))} />
+      <Button label="Send report" isLoading={filing.isPending || isSuccess} onPress={onSubmit} />
     </>
   );
 
@@ -58,7 +51,7 @@ export function ReportFormScreen(props: ReportFormScreenProps) {
     <Screen header={<Header title={title} />} footer={footer}>
       <ScreenScrollView contentClassName="gap-4 px-5 pt-1">{children}</ScreenScrollView>
       <LeaveGuard
-        isActive={isDirty && !outcome}
+        isActive={isDirty && !isSuccess}
         title="Leave without reporting?"
         message="Your report hasn’t been sent, and what you wrote will be lost."
       />

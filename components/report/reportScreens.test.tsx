@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -30,12 +31,16 @@ async function openReport(query = `workId=${work.id}&kind=copyright`) {
   return app;
 }
 
-function fillCopyrightForm(statementCount = 2) {
-  fireEvent.changeText(screen.getByLabelText('What was copied?'), DESCRIPTION);
-  fireEvent.changeText(screen.getByLabelText('Original source'), 'example.org/novella');
+function confirmStatements(statementCount = 2) {
   for (const checkbox of screen.getAllByRole('checkbox').slice(0, statementCount)) {
     fireEvent.press(checkbox);
   }
+}
+
+function fillCopyrightForm(statementCount?: number) {
+  fireEvent.changeText(screen.getByLabelText('What was copied?'), DESCRIPTION);
+  fireEvent.changeText(screen.getByLabelText('Original source'), 'example.org/novella');
+  confirmStatements(statementCount);
 }
 
 async function queueReportOffline() {
@@ -53,6 +58,15 @@ function refuseWith(code: Parameters<typeof createProblem>[0]) {
   };
 }
 
+async function sendRefusedReport() {
+  const app = await openReport();
+  app.api.on('post', '/claims', refuseWith('claim_already_open'));
+  fillCopyrightForm();
+  await pressButton('Send report');
+  await screen.findByText('Not sent');
+  return app;
+}
+
 describe('Report', () => {
   it('files a copyright claim and closes', async () => {
     const { api, getPathname } = await openReport();
@@ -60,6 +74,7 @@ describe('Report', () => {
 
     await pressButton('Send report');
 
+    await screen.findByText('Report sent. A moderator will review it.');
     await waitFor(() => expect(getPathname()).toBe('/claims'));
     expect(api.getRequests('post', '/claims').map(({ body }) => body)).toEqual([
       {
@@ -105,15 +120,19 @@ describe('Report', () => {
     expect(body).not.toHaveProperty('workId');
   });
 
-  it('keeps the text when the server refuses', async () => {
+  it('stores the report on the device before its first request', async () => {
     const { api } = await openReport();
-    api.on('post', '/claims', refuseWith('claim_already_open'));
+    let storedItems: unknown;
+    api.on('post', '/claims', async () => {
+      storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      return buildClaim('open');
+    });
     fillCopyrightForm();
 
     await pressButton('Send report');
 
-    expect(await screen.findByText(/already reported this/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
+    await screen.findByText('Report sent. A moderator will review it.');
+    expect(JSON.stringify(storedItems)).toContain(DESCRIPTION);
   });
 
   it('keeps the text when the work becomes unavailable', async () => {
@@ -158,17 +177,40 @@ describe('Report', () => {
     await waitFor(() => expect(screen.queryByText('Waiting')).toBeNull());
     expect(api.getRequests('post', '/claims')).toHaveLength(1);
   });
+});
 
-  it('keeps the text of a queued report that is refused, until it is discarded', async () => {
-    const { api } = await queueReportOffline();
-    api.on('post', '/claims', refuseWith('not_found'));
+describe('A refused report', () => {
+  it('stays in My Claims with its text and the refusal', async () => {
+    await sendRefusedReport();
 
-    await setOnline(true);
-    await screen.findByText('Not sent');
     expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
+    expect(screen.getByText(/^You’ve already reported this/)).toBeOnTheScreen();
+  });
+
+  it('can be discarded', async () => {
+    await sendRefusedReport();
+
     await pressButton('Discard');
     await pressButton('Discard report');
 
     expect(await screen.findByText('You haven’t reported anything.')).toBeOnTheScreen();
+  });
+
+  it('is replaced by its edited copy', async () => {
+    const { api } = await sendRefusedReport();
+    api.on('post', '/claims', buildClaim('open'));
+    await pressButton('Edit and resend');
+    fireEvent.changeText(await screen.findByLabelText('Original source'), 'example.org/v2');
+    confirmStatements();
+
+    await pressButton('Send report');
+
+    await screen.findByText('You haven’t reported anything.');
+    await waitFor(() => expect(api.getRequests('post', '/claims')).toHaveLength(2));
+    expect(api.getRequests('post', '/claims')[1]?.body).toMatchObject({
+      workId: work.id,
+      description: DESCRIPTION,
+      originalSource: 'example.org/v2',
+    });
   });
 });

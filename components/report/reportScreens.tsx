@@ -1,37 +1,16 @@
-import { type ReactNode, useState } from 'react';
-
 import { SubjectRow } from '@/components/claims/subjectRow';
-import { Header } from '@/components/ui/header';
-import { ListSkeleton } from '@/components/ui/listSkeleton';
-import { QueryView } from '@/components/ui/queryView';
-import { Screen } from '@/components/ui/screen';
+import { UnsentReportHeading } from '@/components/claims/unsentReportCard';
+import { NotFoundScreen } from '@/components/navigation/notFoundScreen';
+import { Card } from '@/components/ui/card';
+import type { ReportSubject } from '@/hooks/claims/useFileReport';
+import { useRefusedReports } from '@/hooks/claims/useUnsentReports';
 import { useAuthorProfile } from '@/hooks/discovery/useAuthorProfile';
 import { useWork } from '@/hooks/work/useWork';
-import { getRefusalCode } from '@/lib/api/refusal';
+import type { RefusedReport } from '@/lib/claims/refusedReports';
 
 import { CopyrightReportForm } from './copyrightReportForm';
 import { OtherReportForm } from './otherReportForm';
-
-type SubjectLoaderProps<Data> = {
-  title: string;
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
-  children: (data: Data) => ReactNode;
-};
-
-/** Keeps the first result, so that the form and its text stay if the subject becomes unavailable. */
-function SubjectLoader<Data>({ title, query, children }: SubjectLoaderProps<Data>) {
-  const [data, setData] = useState<Data>();
-  if (data) return children(data);
-  if (query.data && !getRefusalCode(query.error)) setData(query.data);
-
-  return (
-    <Screen header={<Header title={title} />}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={4} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
-}
+import { SubjectLoader } from './subjectLoader';
 
 export function WorkReportScreen({
   workId,
@@ -81,6 +60,36 @@ export function AuthorReportScreen({ handle }: { handle: string }) {
           }
         />
       )}
+    </SubjectLoader>
+  );
+}
+
+function getSubject({ claim, subjectName: name }: RefusedReport): ReportSubject | null {
+  if (claim.workId) return { type: 'work', id: claim.workId, name };
+  return claim.authorId ? { type: 'author', id: claim.authorId, name } : null;
+}
+
+/** Needs no connection, and opens even if the report's subject is no longer available. */
+export function RefusedReportScreen({ claimId }: { claimId: string }) {
+  const query = useRefusedReports();
+  const title = 'Edit report';
+
+  function renderForm(reports: RefusedReport[]) {
+    const report = reports.find(({ claim }) => claim.id === claimId);
+    const subject = report && getSubject(report);
+    if (!subject) return <NotFoundScreen />;
+    const Form = report.claim.kind === 'copyright' ? CopyrightReportForm : OtherReportForm;
+    const heading = (
+      <Card className="p-3.5">
+        <UnsentReportHeading report={report} />
+      </Card>
+    );
+    return <Form title={title} subject={subject} heading={heading} refusedClaim={report.claim} />;
+  }
+
+  return (
+    <SubjectLoader title={title} query={query}>
+      {renderForm}
     </SubjectLoader>
   );
 }

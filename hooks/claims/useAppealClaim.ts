@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { invalidateQueries } from '@/lib/api/invalidateQueries';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { AppealRequest } from '@/lib/api/schema.gen';
 import { getClaimQueryKeys } from '@/lib/claims/claimQueries';
@@ -19,7 +19,7 @@ export function useAppealClaim(claimId: string) {
     onSuccess: (claim) => queryClient.setQueryData(queryKeys.claim(claimId), claim),
     onSettled() {
       requestPull();
-      void invalidateQueries(queryClient, getClaimQueryKeys(claimId));
+      void invalidateQueryKeys(queryClient, getClaimQueryKeys(claimId));
     },
     meta: { isSilent: true },
   });

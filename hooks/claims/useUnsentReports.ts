@@ -1,43 +1,32 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePendingWrites } from '@/hooks/sync/usePendingWrites';
-import { useWriteSettled } from '@/hooks/sync/useWriteSettled';
 import { showRefusalToast } from '@/lib/api/errorToast';
 import {
   listRefusedReports,
   removeRefusedReport,
-  storeRefusedReport,
   type UnsentReport,
 } from '@/lib/claims/refusedReports';
-import { getReportErrorMessage } from '@/lib/claims/reportError';
 import { useSync } from '@/providers/syncProvider';
 
-const queryKey = ['refusedReports'];
+export const REFUSED_REPORTS_QUERY_KEY = ['refusedReports'];
 
-/** The reports that the server refused from the queue, then those that still wait in it. */
-export function useUnsentReports(): UnsentReport[] {
+export function useRefusedReports() {
   const { storage } = useSync();
-  const queuedReports = usePendingWrites('fileClaim');
-  const { data: refusedReports = [] } = useQuery({
-    queryKey,
+  return useQuery({
+    queryKey: REFUSED_REPORTS_QUERY_KEY,
     queryFn: () => listRefusedReports(storage),
     networkMode: 'always',
   });
+}
+
+/** The reports that the server refused from the queue, then those that still wait in it. */
+export function useUnsentReports(): UnsentReport[] {
+  const queuedReports = usePendingWrites('fileClaim');
+  const { data: refusedReports = [] } = useRefusedReports();
   // A refused report is stored before it leaves the queue.
   const refusedIds = new Set(refusedReports.map(({ claim }) => claim.id));
   return [...refusedReports, ...queuedReports.filter(({ claim }) => !refusedIds.has(claim.id))];
-}
-
-export function useKeepRefusedReports() {
-  const { storage } = useSync();
-  const queryClient = useQueryClient();
-  useWriteSettled(async ({ write, error }) => {
-    if (write.kind !== 'fileClaim' || !error) return;
-    const { claim, subjectName } = write;
-    const refusalMessage = getReportErrorMessage(error);
-    await storeRefusedReport(storage, { claim, subjectName, refusalMessage });
-    await queryClient.invalidateQueries({ queryKey });
-  });
 }
 
 export function useDiscardRefusedReport() {
@@ -45,7 +34,7 @@ export function useDiscardRefusedReport() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (claimId: string) => removeRefusedReport(storage, claimId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: REFUSED_REPORTS_QUERY_KEY }),
     onError: showRefusalToast,
   }).mutate;
 }

@@ -6,7 +6,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { Field } from '@/components/ui/field';
+import { Field } from './field';
 
 type FormFieldProps<Values extends FieldValues> = Omit<ComponentProps<typeof Field>, 'value'> & {
   control: Control<Values>;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { FormField } from '@/components/claims/formField';
 import { SubjectRow } from '@/components/claims/subjectRow';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
+import { FormField } from '@/components/ui/formField';
 import { Sheet } from '@/components/ui/sheet';
 import type { DecisionForm } from '@/hooks/moderation/useDecisionForm';
 import { getErrorMessage } from '@/lib/api/errorMessage';
@@ -31,7 +31,8 @@ export function DecisionSheet({ form }: { form: DecisionForm }) {
         onClose={closeDecision}
         title={labels.question}
         message={labels.effect}
-        confirmLabel={labels.button}
+        confirmLabel={labels.confirmButton}
+        cancelLabel="Not now"
         isDestructive={action === 'take_down' || action === 'uphold'}
         isSubmitting={form.isSubmitting}
         error={error && getErrorMessage(error, ERROR_MESSAGES)}
@@ -48,7 +49,7 @@ export function DecisionSheet({ form }: { form: DecisionForm }) {
             control={form.control}
             name="reason"
             label="Reason"
-            placeholder="Both sides can read this."
+            hint="Both sides can read this."
             multiline
             characterLimit={MAX_REASON_LENGTH}
           />

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Claim, ModerationCase } from '@/lib/api/schema.gen';
+import type { Claim, DecisionAction, ModerationCase } from '@/lib/api/schema.gen';
+import { DECISION_LABELS } from '@/lib/claims/decisions';
 import {
   buildAuthorReport,
   buildCase,
@@ -38,10 +39,22 @@ async function selectTab(name: string) {
   fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
-/** The sheet's button has the same label as the one that opened it, and renders last. */
-async function confirmDecision(label: string, reason: string) {
+async function typeReason(reason: string) {
   fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
-  fireEvent.press(screen.getAllByRole('button', { name: label }).at(-1)!);
+}
+
+async function confirmDecision(action: DecisionAction, reason: string) {
+  await typeReason(reason);
+  await pressButton(DECISION_LABELS[action].confirmButton);
+}
+
+async function closeSheetWithReason(label: string) {
+  await pressButton(label);
+  await typeReason(TAKEDOWN_REASON);
+  await pressButton('Not now');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Reason', { includeHiddenElements: true })).toBeNull(),
+  );
 }
 
 async function waitForDecisionBody(api: FakeApi) {
@@ -95,7 +108,7 @@ describe('Review queue', () => {
     await pressButton(label);
     api.on('get', '/moderation/claims', buildQueue([]));
 
-    await confirmDecision(label, TAKEDOWN_REASON);
+    await confirmDecision(action, TAKEDOWN_REASON);
 
     expect(await waitForDecisionBody(api)).toEqual({ action, reason: TAKEDOWN_REASON });
     expect(await screen.findByText('Nothing to review.')).toBeOnTheScreen();
@@ -105,7 +118,7 @@ describe('Review queue', () => {
     const api = await renderQueue([openClaim]);
     await pressButton('Take down');
 
-    await confirmDecision('Take down', '  ');
+    await confirmDecision('take_down', '  ');
 
     expect(await screen.findByText('Give a reason for your decision.')).toBeOnTheScreen();
     expect(api.getRequests('post', '/claims/{id}/decision')).toEqual([]);
@@ -119,11 +132,32 @@ describe('Review queue', () => {
       throw createProblem('invalid_transition');
     });
 
-    await confirmDecision('Take down', TAKEDOWN_REASON);
+    await confirmDecision('take_down', TAKEDOWN_REASON);
 
     expect(await screen.findByText(/Another moderator decided this claim/)).toBeOnTheScreen();
     await pressButton('OK');
     expect(await screen.findByText('Nothing to review.')).toBeOnTheScreen();
+  });
+
+  it('carries an unsent reason to the claim’s case page', async () => {
+    const api = await renderQueue([openClaim]);
+    api.on('get', '/moderation/claims/{id}', buildCase(openClaim));
+    await closeSheetWithReason('Take down');
+    await pressButton(/The Gilded Hour/);
+    await screen.findByText('Filed by');
+
+    await pressButton('Take down');
+
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(TAKEDOWN_REASON);
+  });
+
+  it('does not carry an unsent reason to another claim', async () => {
+    await renderQueue([openClaim, buildClaim('appealed')]);
+    await closeSheetWithReason('Take down');
+
+    await pressButton('Uphold');
+
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('');
   });
 
   it('keeps the reason when the server is unreachable', async () => {
@@ -131,7 +165,7 @@ describe('Review queue', () => {
     await pressButton('Take down');
     api.setReachable(false);
 
-    await confirmDecision('Take down', TAKEDOWN_REASON);
+    await confirmDecision('take_down', TAKEDOWN_REASON);
 
     expect(await screen.findAllByText(/Can’t reach Talewick/)).not.toEqual([]);
     expect(screen.getByDisplayValue(TAKEDOWN_REASON)).toBeOnTheScreen();
@@ -177,7 +211,7 @@ describe('Case page', () => {
     await pressButton('Take down');
     fireEvent.press(await screen.findByRole('radio', { name: 'Buy Now' }));
 
-    await confirmDecision('Take down', 'An advert.');
+    await confirmDecision('take_down', 'An advert.');
 
     expect(await waitForDecisionBody(api)).toMatchObject({ action: 'take_down', workId: 'work-2' });
   });

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type QueryKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { invalidateQueries } from '@/lib/api/invalidateQueries';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
+import type { Claim } from '@/lib/api/schema.gen';
 import { getClaimQueryKeys } from '@/lib/claims/claimQueries';
 import { type Decision, DECISION_LABELS } from '@/lib/claims/decisions';
 import { decisionSchema } from '@/lib/claims/schemas';
@@ -29,31 +30,46 @@ function useDecideClaim() {
         queryKeys.works(),
         queryKeys.search(),
       ];
-      void invalidateQueries(queryClient, keys);
+      void invalidateQueryKeys(queryClient, keys);
     },
     meta: { isSilent: true },
   });
 }
 
-/** The state of the decision sheet. A typed reason outlasts closing it to read the case again. */
+/** The state is part of the key, so a reason for the first decision does not prefill the appeal's. */
+function getReasonKey({ id, state }: Claim): QueryKey {
+  return ['decisionReason', id, state];
+}
+
+/**
+ * The state of the decision sheet. Closing it keeps the typed reason in the account's query cache,
+ * so the reason returns when that claim's sheet opens again, on the queue or on the case page.
+ */
 export function useDecisionForm() {
+  const queryClient = useQueryClient();
   const [decision, setDecision] = useState<Decision | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm({ resolver: zodResolver(decisionSchema), defaultValues: { reason: '' } });
   const mutation = useDecideClaim();
 
   function openDecision(nextDecision: Decision) {
-    if (nextDecision.claim.id !== decision?.claim.id) form.reset();
+    form.reset({
+      reason: queryClient.getQueryData<string>(getReasonKey(nextDecision.claim)) ?? '',
+    });
     mutation.reset();
     setDecision(nextDecision);
     setIsOpen(true);
+  }
+
+  function closeDecision() {
+    if (decision) queryClient.setQueryData(getReasonKey(decision.claim), form.getValues('reason'));
+    setIsOpen(false);
   }
 
   function sendDecision({ reason }: { reason: string }) {
     if (!decision) return;
     const onSuccess = () => {
       setIsOpen(false);
-      form.reset();
       showToast(DECISION_LABELS[decision.action].result, { tone: 'success' });
     };
     mutation.mutate({ ...decision, reason }, { onSuccess });
@@ -66,7 +82,7 @@ export function useDecisionForm() {
     isSubmitting: mutation.isPending,
     error: mutation.error,
     openDecision,
-    closeDecision: () => setIsOpen(false),
+    closeDecision,
     submitDecision: form.handleSubmit(sendDecision),
   };
 }

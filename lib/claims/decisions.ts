@@ -6,6 +6,7 @@ export type Decision = { claim: Claim; action: DecisionAction; work: ClaimWork |
 type DecisionLabels = {
   button: string;
   question: string;
+  confirmButton: string;
   effect: string;
   result: string;
   /** The action changes whether readers can see the work. */
@@ -16,6 +17,7 @@ export const DECISION_LABELS: Record<DecisionAction, DecisionLabels> = {
   dismiss: {
     button: 'Dismiss',
     question: 'Dismiss this report?',
+    confirmButton: 'Dismiss report',
     effect: 'The report closes, and nothing changes for readers.',
     result: 'Report dismissed.',
     isPrimary: false,
@@ -23,6 +25,7 @@ export const DECISION_LABELS: Record<DecisionAction, DecisionLabels> = {
   take_down: {
     button: 'Take down',
     question: 'Take down this work?',
+    confirmButton: 'Take work down',
     effect: 'Readers lose access at once. The author is told and has 30 days to appeal.',
     result: 'Work taken down.',
     isPrimary: true,
@@ -30,6 +33,7 @@ export const DECISION_LABELS: Record<DecisionAction, DecisionLabels> = {
   uphold: {
     button: 'Uphold',
     question: 'Uphold the takedown?',
+    confirmButton: 'Uphold takedown',
     effect: 'The work stays hidden for good. The author can’t appeal again.',
     result: 'Takedown upheld.',
     isPrimary: false,
@@ -37,6 +41,7 @@ export const DECISION_LABELS: Record<DecisionAction, DecisionLabels> = {
   reinstate: {
     button: 'Reinstate',
     question: 'Reinstate this work?',
+    confirmButton: 'Reinstate work',
     effect: 'The work returns as it was, unless another takedown still applies to it.',
     result: 'Takedown reversed.',
     isPrimary: true,

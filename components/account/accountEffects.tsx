@@ -1,9 +1,11 @@
+import { useDeletedAccountWipe } from '@/hooks/account/useDeletedAccountWipe';
 import { useDecisionNotices } from '@/hooks/claims/useDecisionNotices';
-import { useKeepRefusedReports } from '@/hooks/claims/useUnsentReports';
+import { useReportOutcomes } from '@/hooks/claims/useReportOutcomes';
 
 /** Runs the signed-in account's effects that belong to no screen. */
 export function AccountEffects() {
   useDecisionNotices();
-  useKeepRefusedReports();
+  useReportOutcomes();
+  useDeletedAccountWipe();
   return null;
 }

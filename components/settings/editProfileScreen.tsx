@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { NameFields } from '@/components/account/nameFields';
 import { Avatar } from '@/components/ui/avatar';
-import { Field } from '@/components/ui/field';
+import { FormField } from '@/components/ui/formField';
 import { Text } from '@/components/ui/text';
 import { useUpdateProfile } from '@/hooks/account/useUpdateProfile';
 import { showProfileError } from '@/lib/account/profileError';
@@ -35,21 +35,13 @@ export function EditProfileScreen() {
       <FormProvider {...form}>
         <NameFields />
       </FormProvider>
-      <Controller
+      <FormField
         control={form.control}
         name="bio"
-        render={({ field, fieldState }) => (
-          <Field
-            ref={field.ref}
-            label="Bio"
-            placeholder="What do you write, or love to read?"
-            multiline
-            characterLimit={MAX_BIO_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label="Bio"
+        placeholder="What do you write, or love to read?"
+        multiline
+        characterLimit={MAX_BIO_LENGTH}
       />
       <Text variant="caption" color="textTertiary">
         {email && `Signed in as ${email}. `}

@@ -31,7 +31,7 @@ export function LanguagesScreen() {
     mode: 'onChange',
   });
   const { field, fieldState } = useController({ control: form.control, name: 'readingLanguages' });
-  // Ordered once, so that a row does not move away under the finger that checked it.
+  // Sorted once, so that a row keeps its index when it is checked.
   const [options] = useState(() => listSelectedFirst(readingLanguages));
   const updateProfile = useUpdateProfile(showRefusalToast);
 

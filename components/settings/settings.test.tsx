@@ -20,7 +20,9 @@ async function confirmDeletion(typedText: string) {
 async function renderWithDeviceData() {
   const user = buildUser();
   await createAccountStorage(user.id).write('note', 'private');
-  return renderRoute('/settings', { user });
+  const api = createFakeApi();
+  api.on('get', '/me', user);
+  return renderRoute('/settings', { api, user });
 }
 
 describe('Settings', () => {
@@ -84,6 +86,22 @@ describe('Delete account', () => {
     api.on('delete', '/me');
 
     await confirmDeletion('DELETE');
+
+    await screen.findByText('Your account has been deleted.');
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  });
+
+  it('wipes the device when a retry finds that the lost request deleted the account', async () => {
+    const { api } = await renderWithDeviceData();
+    api.on('delete', '/me', () => {
+      api.on('get', '/me', () => {
+        throw createProblem('unauthenticated');
+      });
+      throw new TypeError('Network request failed');
+    });
+    await confirmDeletion('DELETE');
+
+    fireEvent.press(await screen.findByText('Retry'));
 
     await screen.findByText('Your account has been deleted.');
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { UserPatch } from '@/lib/api/schema.gen';
 import { useApi, useSessionActions } from '@/providers/sessionProvider';
@@ -20,11 +21,7 @@ export function useUpdateProfile(onError: (error: unknown) => void) {
 
   return useMutation({
     mutationFn: async (body: UserPatch) => setUser(await api.patch('/me', { body })),
-    onSuccess() {
-      PROFILE_DEPENDENT_KEYS.forEach(
-        (queryKey) => void queryClient.invalidateQueries({ queryKey }),
-      );
-    },
+    onSuccess: () => void invalidateQueryKeys(queryClient, PROFILE_DEPENDENT_KEYS),
     onError,
   });
 }

@@ -7,7 +7,12 @@ import type { SecureStore } from '@/types/services';
 import { SESSION_RECORD_KEY, SESSION_TOKEN_KEY } from './storageKeys';
 
 /** The user is kept on the device so that the app starts without a connection. */
-export type SessionRecord = { user: User | null; tokenIssuedAt: number };
+export type SessionRecord = {
+  user: User | null;
+  tokenIssuedAt: number;
+  /** When DELETE /me was sent, for as long as its outcome is unknown. */
+  deletionRequestedAt?: number;
+};
 export type StoredSession = SessionRecord & { token: string };
 
 export function createSessionStorage(secureStore: SecureStore) {

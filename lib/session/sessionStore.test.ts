@@ -2,10 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { User } from '@/lib/api/schema.gen';
 import { secureStore } from '@/platform/secureStore';
-import { createFakeApi, createProblem, FAKE_API_URL } from '@/test/fakeApi';
+import { createFakeApi, createProblem, FAKE_API_URL, type FakeApi } from '@/test/fakeApi';
 import { buildUser } from '@/test/users';
 
-import { createSessionStore, TOKEN_RENEWAL_INTERVAL_MS } from './sessionStore';
+import {
+  createSessionStore,
+  MAX_DELETION_DURATION_MS,
+  TOKEN_RENEWAL_INTERVAL_MS,
+} from './sessionStore';
 import { SESSION_RECORD_KEY } from './storageKeys';
 
 async function startApp(services = { apiUrl: FAKE_API_URL, secureStore }) {
@@ -135,4 +139,65 @@ it('keeps a profile saved while a refresh was in flight', async () => {
   await app.refreshUser();
 
   expect(app.getSession().user?.displayName).toBe('Renamed');
+});
+
+describe('deleteAccount', () => {
+  function loseResponse(): never {
+    throw new TypeError('Network request failed');
+  }
+
+  async function failDeletion(handleDeletion: () => never) {
+    const { api, app, user } = await startSignedIn();
+    api.on('get', '/me', user);
+    api.on('delete', '/me', handleDeletion);
+    await expect(app.deleteAccount()).rejects.toThrow();
+    return { api, app };
+  }
+
+  async function restartWithRejectedToken(api: FakeApi) {
+    api.on('get', '/me', rejectToken);
+    const app = await startApp();
+    await expect(app.refreshUser()).rejects.toMatchObject({ status: 401 });
+    return app.getSession();
+  }
+
+  it('takes a 401 after a lost response as confirmation, also after a restart', async () => {
+    const { api } = await failDeletion(loseResponse);
+
+    expect(await restartWithRejectedToken(api)).toMatchObject({ isAccountDeleted: true });
+  });
+
+  it('keeps waiting while the server may still be deleting', async () => {
+    const { api, app } = await failDeletion(loseResponse);
+
+    await app.refreshUser();
+
+    expect(await restartWithRejectedToken(api)).toMatchObject({ isAccountDeleted: true });
+  });
+
+  it('forgets a request that the account has outlived', async () => {
+    const { api, app } = await failDeletion(loseResponse);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MAX_DELETION_DURATION_MS);
+
+    await app.refreshUser();
+
+    expect(await restartWithRejectedToken(api)).toMatchObject({ endReason: 'expired' });
+  });
+
+  it('forgets a request that the server answered with an error', async () => {
+    const { api } = await failDeletion(() => {
+      throw createProblem('internal_error');
+    });
+
+    expect(await restartWithRejectedToken(api)).toMatchObject({ endReason: 'expired' });
+  });
+
+  it('does not take an already expired session for a deleted account', async () => {
+    const { api, app } = await startSignedIn();
+    api.on('get', '/me', rejectToken);
+
+    await expect(app.deleteAccount()).rejects.toMatchObject({ status: 401 });
+
+    expect(app.getSession()).toMatchObject({ endReason: 'expired', isAccountDeleted: false });
+  });
 });

@@ -1,12 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type ApiClient, createApiClient } from '@/lib/api/client';
+import { type ApiClient, createApiClient, LONG_TIMEOUT_MS } from '@/lib/api/client';
+import { ApiError } from '@/lib/api/errors';
 import type { SignInResult, User } from '@/lib/api/schema.gen';
 import type { Services } from '@/types/services';
 
 import { createSessionStorage, type StoredSession } from './sessionStorage';
 
 export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+/** The server continues a deletion after its request has ended, for less than this. */
+export const MAX_DELETION_DURATION_MS = 15 * 60 * 1000;
 
 export type SessionStatus = 'signed_out' | 'onboarding' | 'signed_in';
 export type SessionEndReason = 'signed_out' | 'expired' | 'under_minimum_age' | 'account_deleted';
@@ -18,11 +21,13 @@ export type Session = {
   api: ApiClient;
   /** Why the previous session ended, while signed out. */
   endReason: SessionEndReason | null;
+  /** The server has deleted the account. `useDeletedAccountWipe` then ends the session. */
+  isAccountDeleted: boolean;
 };
 
 export type SessionActions = ReturnType<typeof createSessionStore>['actions'];
 
-type ActiveSession = { stored: StoredSession; api: ApiClient };
+type ActiveSession = { stored: StoredSession; api: ApiClient; isAccountDeleted: boolean };
 
 /** Holds the current session, which is null until `restoreSession` has read the device. */
 export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureStore'>) {
@@ -34,7 +39,8 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
   function publishState(endReason: SessionEndReason | null = null) {
     const user = active?.stored.user ?? null;
     const status = !active ? 'signed_out' : user ? 'signed_in' : 'onboarding';
-    store.setState({ status, user, api: active?.api ?? anonymousApi, endReason }, true);
+    const { api = anonymousApi, isAccountDeleted = false } = active ?? {};
+    store.setState({ status, user, api, endReason, isAccountDeleted }, true);
   }
 
   function activateSession(stored: StoredSession) {
@@ -44,12 +50,20 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
         baseUrl: services.apiUrl,
         getToken: () => session.stored.token,
         onUnauthenticated: () => {
-          if (active === session) void endSession('expired');
+          if (active !== session) return;
+          if (session.stored.deletionRequestedAt === undefined) void endSession('expired');
+          else markAccountDeleted(session);
         },
       }),
+      isAccountDeleted: false,
     };
     active = session;
     publishState();
+  }
+
+  function markAccountDeleted(session: ActiveSession) {
+    session.isAccountDeleted = true;
+    if (session === active) publishState();
   }
 
   async function updateSession(session: ActiveSession | null, changes: Partial<StoredSession>) {
@@ -92,10 +106,32 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
   async function refreshUser() {
     const session = active;
     if (!session) return;
-    const previousUser = session.stored.user;
+    const { user: previousUser, deletionRequestedAt = Infinity } = session.stored;
+    const isDeletionOverdue = Date.now() - deletionRequestedAt >= MAX_DELETION_DURATION_MS;
     const user = await session.api.get('/me');
+    // The account still exists, so the server never received that deletion.
+    if (isDeletionOverdue) await updateSession(session, { deletionRequestedAt: undefined });
     // A profile saved while the request was in flight is newer than this response.
     if (session.stored.user === previousUser) await updateSession(session, { user });
+  }
+
+  /** Stores the request's time first, so that after a lost response a 401 confirms the deletion. */
+  async function deleteAccount() {
+    const session = active;
+    if (!session) return;
+    // Detects a session that had already expired, whose 401 would confirm nothing.
+    await refreshUser();
+    const { deletionRequestedAt } = session.stored;
+    await updateSession(session, { deletionRequestedAt: Date.now() });
+    try {
+      await session.api.delete('/me', { timeoutMs: LONG_TIMEOUT_MS });
+      markAccountDeleted(session);
+    } catch (error) {
+      const hasServerFailed =
+        error instanceof ApiError && error.code !== null && !session.isAccountDeleted;
+      if (hasServerFailed) await updateSession(session, { deletionRequestedAt });
+      throw error;
+    }
   }
 
   async function renewTokenIfDue() {
@@ -114,6 +150,7 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
       signOut,
       setUser,
       refreshUser,
+      deleteAccount,
       renewTokenIfDue,
     },
   };

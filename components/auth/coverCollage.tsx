@@ -28,7 +28,7 @@ const SHADE_COLORS = [0.55, 0.05, 0.25, 1].map((opacity) =>
 );
 const SHADE_LOCATIONS = [0, 0.2, 0.6, 0.97];
 
-/** A tilted wall of covers, one for each genre, that fades into the page. Fills its parent. */
+/** A rotated grid of default covers, one per category, under a gradient. Fills its parent. */
 export function CoverCollage() {
   const { LinearGradient } = useServices();
   const { width } = useWindowDimensions();

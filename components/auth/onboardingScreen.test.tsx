@@ -2,7 +2,7 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { formatCalendarDate } from '@/lib/account/age';
 import { createProblem } from '@/test/fakeApi';
@@ -115,4 +115,50 @@ it('blocks a user under 16 and ends the session', async () => {
 
   await screen.findByText('You must be 16 or older to use Talewick.');
   expect(getPathname()).toBe('/welcome');
+});
+
+describe('closing', () => {
+  async function renderWithTypedName() {
+    await renderOnboarding();
+    fireEvent.changeText(await screen.findByLabelText('Display name'), 'Marsh Light');
+  }
+
+  it('signs out at once while the form is unchanged', async () => {
+    await renderOnboarding();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
+  });
+
+  it('keeps a changed form when the user declines to leave', async () => {
+    await renderWithTypedName();
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Marsh Light')).toBeOnTheScreen();
+  });
+
+  it('signs out when the user confirms', async () => {
+    await renderWithTypedName();
+
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
+  });
+
+  it('asks on the system back action too', async () => {
+    await renderOnboarding();
+    const nameField = await screen.findByLabelText('Display name');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
+    fireEvent.changeText(nameField, 'Marsh Light');
+    await waitFor(() => expect(addBackListener).toHaveBeenCalled());
+    const handleBack = addBackListener.mock.lastCall?.[1] as () => boolean;
+
+    act(() => void handleBack());
+
+    expect(await screen.findByText('Leave without finishing?')).toBeOnTheScreen();
+  });
 });

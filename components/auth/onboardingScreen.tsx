@@ -7,7 +7,6 @@ import { NameFields } from '@/components/account/nameFields';
 import { LegalLink } from '@/components/legal/legalLink';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
-import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
 import { Text } from '@/components/ui/text';
@@ -19,10 +18,10 @@ import { onboardingSchema } from '@/lib/account/profileSchema';
 import type { OnboardingRequest } from '@/lib/api/schema.gen';
 import { formatLongDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
-import { useSessionActions } from '@/providers/sessionProvider';
 
 import { BirthDateField } from './birthDateField';
 import { LanguagesField } from './languagesField';
+import { OnboardingHeader } from './onboardingHeader';
 import { StepHeading } from './stepHeading';
 
 function describeBirthDate(birthDate: string): string {
@@ -46,7 +45,6 @@ function TermsNotice() {
 }
 
 export function OnboardingScreen() {
-  const { signOut } = useSessionActions();
   const [profileToConfirm, setProfileToConfirm] = useState<OnboardingRequest | null>(null);
   const form = useForm({
     resolver: zodResolver(onboardingSchema),
@@ -64,7 +62,7 @@ export function OnboardingScreen() {
 
   return (
     <Screen
-      header={<Header variant="close" onBack={signOut} />}
+      header={<OnboardingHeader isDirty={form.formState.isDirty} />}
       footer={
         <Button
           label="Start reading"

@@ -45,6 +45,12 @@ it('compares the reads with the previous period', async () => {
   expect(await screen.findByText('+20% on the 2 days before')).toBeOnTheScreen();
 });
 
+it('names the period’s first and last day', async () => {
+  await renderAnalytics(() => buildAnalytics([0, 0]));
+
+  expect(await screen.findByText('Reads · 1 Mar 2020 – 2 Mar 2020')).toBeOnTheScreen();
+});
+
 it('lets a screen reader step through the days', async () => {
   await renderAnalytics(() => buildAnalytics([4, 8]));
   const chart = await screen.findByLabelText(/Reads per day/);

@@ -95,9 +95,9 @@ export function Chart({
             </View>
           </GestureDetector>
           <View className="flex-row justify-between">
-            {axisLabels.map((text) => (
+            {axisLabels.map((text, index) => (
               <AxisLabel
-                key={text}
+                key={index}
                 text={text}
                 className={cn(hasLabelPerValue && 'flex-1 text-center')}
               />

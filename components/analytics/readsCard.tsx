@@ -28,6 +28,7 @@ function ChangeBadge({ report }: { report: Analytics }) {
 export function ReadsCard({ report }: { report: Analytics }) {
   const values = report.days.map(({ readCount }) => readCount);
   const dates = report.days.map(({ day }) => formatShortDate(day));
+  const dateRange = [...dates.slice(0, 1), ...dates.slice(-1)];
   const describeDay = (index: number) =>
     `${formatCount(values[index] ?? 0, 'read')} on ${dates[index]}`;
 
@@ -35,7 +36,7 @@ export function ReadsCard({ report }: { report: Analytics }) {
     <Card className="gap-3">
       <View>
         <Text variant="caption" color="textTertiary">
-          Reads
+          {`Reads · ${dateRange.join(' – ')}`}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
           <Text variant="title" role={undefined}>
@@ -54,7 +55,7 @@ export function ReadsCard({ report }: { report: Analytics }) {
           shape="line"
           color="accent"
           values={values}
-          axisLabels={[...dates.slice(0, 1), ...dates.slice(-1)]}
+          axisLabels={dateRange}
           describeValue={describeDay}
           summary={`Best day: ${describeDay(values.indexOf(Math.max(...values)))}`}
         />

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Subscription } from '@/lib/api/schema.gen';
 import { BillingError } from '@/lib/subscription/billingError';
 import { createFakeApi, createProblem } from '@/test/fakeApi';
+import { pressButton } from '@/test/press';
 import { renderWithProviders } from '@/test/render';
 import type { Billing } from '@/types/billing';
 
@@ -26,12 +27,10 @@ async function renderPaywall(
   await screen.findByText('€25 / year');
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 it.each(['Subscribe', 'Restore purchase'])('shows the server’s date after %s', async (name) => {
   await renderPaywall();
 
-  pressButton(name);
+  await pressButton(name);
 
   expect(await screen.findByText('Until 1 January 2100')).toBeOnTheScreen();
 });
@@ -40,7 +39,7 @@ it.each(['cancelled', 'failed'] as const)('explains a purchase that %s', async (
   const error = new BillingError(reason);
   await renderPaywall({ purchase: () => Promise.reject(error) });
 
-  pressButton('Subscribe');
+  await pressButton('Subscribe');
 
   expect(await screen.findByText(error.message)).toBeOnTheScreen();
 });
@@ -49,9 +48,9 @@ it('ignores a second press while the store is slow', async () => {
   const purchase = jest.fn(() => new Promise<never>(() => undefined));
   await renderPaywall({ purchase });
 
-  pressButton('Subscribe');
+  await pressButton('Subscribe');
   await screen.findByText(/Waiting for the store/);
-  pressButton('Subscribe');
+  fireEvent.press(screen.getByRole('button', { name: 'Subscribe' }));
 
   expect(purchase).toHaveBeenCalledTimes(1);
 });
@@ -61,7 +60,7 @@ it('offers Restore instead of a second purchase when the receipt could not be ve
     throw createProblem('service_unavailable');
   });
 
-  pressButton('Subscribe');
+  await pressButton('Subscribe');
 
   expect(await screen.findByText(/Tap Restore purchase to finish/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 
 import type { ApiClient } from '@/lib/api/client';
-import { invalidateQueries } from '@/lib/api/invalidateQueries';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { LiveEvent } from '@/lib/api/schema.gen';
 import { createWorkQuery } from '@/lib/api/workQuery';
@@ -33,7 +33,7 @@ export function createEventHandler({
   const refreshOwnWorks = debounce(
     () => {
       requestPull();
-      void invalidateQueries(queryClient, OWN_WORK_KEYS);
+      void invalidateQueryKeys(queryClient, OWN_WORK_KEYS);
     },
     PULL_DEBOUNCE_MS,
     { leading: true, maxWait: PULL_MAX_WAIT_MS },
@@ -43,11 +43,11 @@ export function createEventHandler({
     requestPull();
     const keys = [...OWN_WORK_KEYS, ...getClaimQueryKeys(), queryKeys.library(), queryKeys.work()];
     // At startup the screen's first requests are still running, and need no restart.
-    void invalidateQueries(queryClient, keys, { cancelRefetch: false });
+    void invalidateQueryKeys(queryClient, keys, { cancelRefetch: false });
   }
 
   function refreshSavedWork(workId: string) {
-    void invalidateQueries(queryClient, [queryKeys.library(), queryKeys.work(workId)]);
+    void invalidateQueryKeys(queryClient, [queryKeys.library(), queryKeys.work(workId)]);
     // The response makes the download manager fetch the new text.
     if (downloads.store.getState().downloads?.some((download) => download.workId === workId)) {
       void queryClient.prefetchQuery(createWorkQuery(api, workId));
@@ -59,12 +59,12 @@ export function createEventHandler({
     downloads.removeWork(workId).catch(() => {});
     queryClient.removeQueries({ queryKey: queryKeys.work(workId), type: 'inactive' });
     const keys = [queryKeys.library(), queryKeys.work(workId), ...WORK_LIST_KEYS];
-    void invalidateQueries(queryClient, keys);
+    void invalidateQueryKeys(queryClient, keys);
   }
 
   function refreshClaim({ claimId, workId }: LiveEvent) {
     requestPull();
-    void invalidateQueries(queryClient, getClaimQueryKeys(claimId, workId));
+    void invalidateQueryKeys(queryClient, getClaimQueryKeys(claimId, workId));
   }
 
   /** Ignores the types that only a newer server sends. */

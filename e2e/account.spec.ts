@@ -87,6 +87,8 @@ test('a new reading language brings its works to Discover', async ({ app, page, 
   await app.open('/settings/languages', await backend.createUser());
 
   await page.getByRole('checkbox', { name: 'Suomi' }).click();
+  // Other tests' English works would push this one off the first screen.
+  await page.getByRole('checkbox', { name: 'English' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await expect(page.getByRole('button', { name: work.title })).toBeVisible();

@@ -45,6 +45,32 @@ async function queueReport(app: App) {
   return report;
 }
 
+async function openRefusedReport(app: App) {
+  const { reader, workId } = await queueReport(app);
+  const claim = await fileClaim(reader, workId);
+  await app.goOnline();
+  await expect(app.page.getByText('Not sent', { exact: true })).toBeVisible();
+  // Leaves the queue as the moderation scenes expect it.
+  await decideClaim(claim.id, 'dismiss');
+}
+
+async function fillAppeal(app: App) {
+  await app.page.getByRole('button', { name: 'Appeal', exact: true }).click();
+  await app.page.getByLabel('Why should it be restored?').fill(APPEAL_TEXT);
+}
+
+defineScene('report-loading', async ({ app, page }) => {
+  await app.holdRequests('/works/*');
+  await app.open('/report?workId=work-1', await backend.createUser());
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+defineScene('report-error', async ({ app, page }) => {
+  await app.failRequests('/works/*');
+  await app.open('/report?workId=work-1', await backend.createUser());
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
 defineScene('report-copyright', async ({ app, page }) => {
   await openReport(app, 'copyright');
   await fillCopyrightReport(page);
@@ -81,13 +107,18 @@ defineScene('claims-queued', async ({ app }) => {
   await queueReport(app);
 });
 
-defineScene('claims-not-sent', async ({ app, page }) => {
-  const { reader, workId } = await queueReport(app);
-  const claim = await fileClaim(reader, workId);
-  await app.goOnline();
-  await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
-  // Leaves the queue as the moderation scenes expect it.
-  await decideClaim(claim.id, 'dismiss');
+defineScene('claims-not-sent', ({ app }) => openRefusedReport(app));
+
+defineScene('claims-discard', async ({ app, page }) => {
+  await openRefusedReport(app);
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByText('Discard this report?')).toBeVisible();
+});
+
+defineScene('report-edit', async ({ app, page }) => {
+  await openRefusedReport(app);
+  await page.getByRole('button', { name: 'Edit and resend' }).click();
+  await expect(page.getByRole('heading', { name: 'Edit report' })).toBeVisible();
 });
 
 defineScene('claims-against', ({ app }) =>
@@ -119,16 +150,35 @@ defineScene('claims-error', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });
 
+defineScene('claim-loading', async ({ app, page }) => {
+  await app.holdRequests('/claims/*');
+  await app.open('/claims/claim-1', await backend.createUser());
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+defineScene('claim-error', async ({ app, page }) => {
+  await app.failRequests('/claims/*');
+  await app.open('/claims/claim-1', await backend.createUser());
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
 defineScene('claim-taken-down', ({ app }) => openClaim(app, takedown));
 
 defineScene('claim-upheld', ({ app }) =>
   openClaim(app, buildClaim('upheld', { viewerRole: 'claimant' })),
 );
 
-defineScene('claim-appeal', async ({ app, page }) => {
+defineScene('claim-appeal', async ({ app }) => {
   await openClaim(app, takedown);
-  await page.getByRole('button', { name: 'Appeal' }).click();
-  await page.getByLabel('Why should it be restored?').fill(APPEAL_TEXT);
+  await fillAppeal(app);
+});
+
+defineScene('claim-appeal-leave', async ({ app, page }) => {
+  await openClaim(app, takedown);
+  await fillAppeal(app);
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Leave without appealing?')).toBeVisible();
 });
 
 defineScene('claim-takedown-notice', async ({ app, page }) => {

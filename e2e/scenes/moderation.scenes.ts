@@ -8,7 +8,7 @@ import {
 
 import type { App } from '../support/app';
 import { backend } from '../support/backend';
-import { createReportableWork, decideClaim, fileClaim, signInModerator } from '../support/claims';
+import { confirmOutdatedTakedown, signInModerator } from '../support/claims';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scene';
 
@@ -90,17 +90,23 @@ defineScene('moderation-decision', async ({ app, page }) => {
 });
 
 defineScene('moderation-already-decided', async ({ app, page }) => {
-  const { reader, work } = await createReportableWork();
-  const claim = await fileClaim(reader, work.id);
-  await app.open(`/moderation/${claim.id}`, await signInModerator());
-  await page.getByRole('button', { name: 'Take down' }).click();
-  await page.getByLabel('Reason').fill(TAKEDOWN_REASON);
-  await decideClaim(claim.id, 'dismiss');
-  await page.getByRole('dialog').getByRole('button', { name: 'Take down' }).click();
+  await confirmOutdatedTakedown(app);
   await expect(page.getByRole('button', { name: 'OK', exact: true })).toBeVisible();
 });
 
 defineScene('moderation-case', ({ app }) => openSampleAppeal(app, 'Claim'));
+
+defineScene('moderation-case-loading', async ({ app, page }) => {
+  await app.holdRequests('/moderation/claims/*');
+  await app.open('/moderation/claim-1', await signInModerator());
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+defineScene('moderation-case-error', async ({ app, page }) => {
+  await app.failRequests('/moderation/claims/*');
+  await app.open('/moderation/claim-1', await signInModerator());
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
 
 defineScene('moderation-case-chapters', ({ app }) => openSampleAppeal(app, 'Text'));
 

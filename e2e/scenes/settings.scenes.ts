@@ -26,6 +26,13 @@ defineScene('settings-profile', async ({ app, page, backend }) => {
   await expect(page.getByText('Taken', { exact: true })).toBeVisible();
 });
 
+defineScene('settings-profile-leave', async ({ app, page, backend }) => {
+  await app.open('/settings/profile', await backend.signIn(PRO_EMAIL));
+  await page.getByLabel('Display name').fill('雾中的灯塔');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+});
+
 defineScene('settings-languages', async ({ app, page, backend }) => {
   await app.open('/settings/languages', await backend.signIn('reader@talewick.test'));
   await expect(page.getByRole('checkbox', { name: '日本語' })).toBeChecked();

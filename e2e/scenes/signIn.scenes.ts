@@ -54,6 +54,13 @@ defineScene('onboarding-confirmation', async ({ app, page, backend }) => {
   await expect(page.getByText('Is your date of birth right?')).toBeVisible();
 });
 
+defineScene('onboarding-leave', async ({ app, page, backend }) => {
+  await app.open('/onboarding', await backend.createSession());
+  await page.getByLabel('Display name').fill('Marsh Light');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Leave without finishing?')).toBeVisible();
+});
+
 defineScene('onboarding-under-age', async ({ app, page, backend }) => {
   await app.open('/onboarding', await backend.createSession());
   await completeOnboarding(page, { age: 15 });

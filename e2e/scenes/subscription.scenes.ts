@@ -28,6 +28,14 @@ const subscribe = (page: Page) => page.getByRole('button', { name: 'Subscribe' }
 
 defineScene('paywall', ({ app }) => openPaywall(app));
 
+defineScene('paywall-lapsed', async ({ app, page }) => {
+  const session = await backend.createUser();
+  const user = { ...session.user, proUntil: '2026-03-01T12:00:00Z' };
+  await app.stubResponse('/me', user);
+  await app.open('/analytics', { ...session, user });
+  await page.getByText(/Pro ended on/).waitFor();
+});
+
 defineScene('paywall-offline', async ({ app, page }) => {
   await openPaywall(app);
   await app.goOffline();

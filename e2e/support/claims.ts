@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { DecisionAction } from '@/lib/api/schema.gen';
+import { DECISION_LABELS } from '@/lib/claims/decisions';
+import { TAKEDOWN_REASON } from '@/test/claims';
 
+import type { App } from './app';
 import { backend, type TestUser } from './backend';
 
 export const DESCRIPTION = 'Chapters 2 and 3 are taken word for word from my novella.';
-export const ORIGINAL_SOURCE = 'example.org/novella';
+const ORIGINAL_SOURCE = 'example.org/novella';
 
 export const signInModerator = () => backend.signIn('moderator@talewick.test');
 
@@ -47,10 +50,22 @@ export async function sendCopyrightReport(page: Page) {
   await page.getByRole('button', { name: 'Send report' }).click();
 }
 
-/** Decides the claim of the open case page. */
-export async function confirmDecision(page: Page, label: string, reason: string) {
-  await page.getByRole('button', { name: label, exact: true }).click();
-  const sheet = page.getByRole('dialog');
-  await sheet.getByLabel('Reason').fill(reason);
-  await sheet.getByRole('button', { name: label, exact: true }).last().click();
+/** Opens the decision sheet of the open case page. */
+export async function fillDecision(page: Page, action: DecisionAction, reason: string) {
+  await page.getByRole('button', { name: DECISION_LABELS[action].button, exact: true }).click();
+  await page.getByLabel('Reason').fill(reason);
+}
+
+export function confirmDecision(page: Page, action: DecisionAction) {
+  return page.getByRole('button', { name: DECISION_LABELS[action].confirmButton }).click();
+}
+
+/** Confirms a takedown of a claim that another moderator dismissed while the sheet was open. */
+export async function confirmOutdatedTakedown(app: App) {
+  const { reader, work } = await createReportableWork();
+  const claim = await fileClaim(reader, work.id);
+  await app.open(`/moderation/${claim.id}`, await signInModerator());
+  await fillDecision(app.page, 'take_down', TAKEDOWN_REASON);
+  await decideClaim(claim.id, 'dismiss');
+  await confirmDecision(app.page, 'take_down');
 }

@@ -16,8 +16,8 @@ type CoverCropperProps = {
   onChange: Dispatch<SetStateAction<Crop>>;
 };
 
-/** Moves the picture by a distance in screen points. */
-function dragPicture(image: PickedImage, crop: Crop, deltaX: number, deltaY: number) {
+/** Moves the image by a distance in screen points. */
+function panCrop(image: PickedImage, crop: Crop, deltaX: number, deltaY: number) {
   const pixelsPerPoint = getCropRect(image, crop).width / FRAME_WIDTH;
   return clampCrop(image, {
     zoom: crop.zoom,
@@ -26,14 +26,14 @@ function dragPicture(image: PickedImage, crop: Crop, deltaX: number, deltaY: num
   });
 }
 
-/** A 2:3 frame under which the author drags and pinches the picture. */
+/** A 2:3 frame under which the author drags and pinches the image. */
 export function CoverCropper({ image, crop, onChange }: CoverCropperProps) {
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
       .onChange(({ changeX, changeY }) =>
-        onChange((current) => dragPicture(image, current, changeX, changeY)),
+        onChange((current) => panCrop(image, current, changeX, changeY)),
       );
     const pinch = Gesture.Pinch()
       .runOnJS(true)
@@ -58,7 +58,7 @@ export function CoverCropper({ image, crop, onChange }: CoverCropperProps) {
         ]}
         onAccessibilityAction={({ nativeEvent }) => {
           const step = nativeEvent.actionName === 'backward' ? ACCESSIBLE_STEP : -ACCESSIBLE_STEP;
-          onChange(dragPicture(image, crop, step, step));
+          onChange(panCrop(image, crop, step, step));
         }}
         className="self-center overflow-hidden rounded-cover bg-sunken"
         style={{ width: FRAME_WIDTH, height: FRAME_HEIGHT }}

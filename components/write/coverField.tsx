@@ -24,7 +24,7 @@ export function CoverField({ work, onRemove }: { work: LocalWork; onRemove(): vo
     <>
       <Touchable
         aria-label={label}
-        onPress={() => (work.coverKey ? setIsMenuOpen(true) : void upload.pickImage())}
+        onPress={() => (work.coverKey ? setIsMenuOpen(true) : void upload.chooseCoverImage())}
         className="gap-2 self-start"
         style={{ width: COVER_WIDTH }}
       >
@@ -38,7 +38,7 @@ export function CoverField({ work, onRemove }: { work: LocalWork; onRemove(): vo
         onClose={() => setIsMenuOpen(false)}
         title="Cover"
         actions={[
-          { label: 'Choose another picture', icon: ImagePlus, onPress: upload.pickImage },
+          { label: 'Choose another picture', icon: ImagePlus, onPress: upload.chooseCoverImage },
           { label: 'Remove cover', icon: Trash, isDestructive: true, onPress: onRemove },
         ]}
       />

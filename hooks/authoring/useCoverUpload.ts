@@ -29,7 +29,7 @@ export function useCoverUpload(workId: string) {
     onSuccess: () => setIsCropping(false),
   });
 
-  async function pickImage() {
+  async function chooseCoverImage() {
     try {
       const pickedImage = await pickCoverImage();
       if (!pickedImage) return;
@@ -46,7 +46,7 @@ export function useCoverUpload(workId: string) {
     isCropping,
     percent: upload.isPending ? percent : null,
     error: upload.error,
-    pickImage,
+    chooseCoverImage,
     uploadImage: upload.mutate,
     cancelCrop: () => setIsCropping(false),
   };

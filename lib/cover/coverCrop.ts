@@ -2,7 +2,7 @@ export const COVER_HEIGHT_RATIO = 3 / 2;
 const MAX_ZOOM = 4;
 
 export type Size = { width: number; height: number };
-export type CropRect = Size & { originX: number; originY: number };
+type CropRect = Size & { originX: number; originY: number };
 
 /** The centre is in image pixels. At zoom 1 the crop is the largest 2:3 area that fits. */
 export type Crop = { centerX: number; centerY: number; zoom: number };

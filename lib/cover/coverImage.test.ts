@@ -15,13 +15,15 @@ const openSmallFile = async () => ({ size: 400_000 }) as Blob;
 
 function mockManipulator() {
   const saveAsync = jest.fn(async () => ({ uri: 'file:///resized.jpg' }));
+  const image = { width: photo.width, height: photo.height, saveAsync, release: jest.fn() };
   const context = {
+    release: jest.fn(),
     crop: jest.fn().mockReturnThis(),
     resize: jest.fn().mockReturnThis(),
-    renderAsync: jest.fn(async () => ({ width: photo.width, height: photo.height, saveAsync })),
+    renderAsync: jest.fn(async () => image),
   };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
-  return { context, saveAsync };
+  return { context, image, saveAsync };
 }
 
 function mockPicker(asset: typeof photo) {
@@ -33,6 +35,16 @@ it('uses the upright dimensions of a rotated photo, whatever the picker reports'
   mockPicker({ ...photo, width: 9000, height: 6000 });
 
   expect(await pickCoverImage()).toEqual(photo);
+});
+
+it('releases the decoded photo once its dimensions are read', async () => {
+  const { context, image } = mockManipulator();
+  mockPicker(photo);
+
+  await pickCoverImage();
+
+  expect(image.release).toHaveBeenCalledTimes(1);
+  expect(context.release).toHaveBeenCalledTimes(1);
 });
 
 it('explains a picture that cannot be decoded', async () => {

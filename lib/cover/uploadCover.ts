@@ -1,8 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
 import { LONG_TIMEOUT_MS, type ApiClient } from '@/lib/api/client';
-import { ApiError } from '@/lib/api/errors';
-import type { CoverUploadResult, Problem } from '@/lib/api/schema.gen';
 
 /** React Native's XMLHttpRequest cannot read a Blob inside FormData, but it can send bytes. */
 async function encodeMultipart(file: Blob, boundary: string) {
@@ -21,39 +19,35 @@ async function encodeMultipart(file: Blob, boundary: string) {
   return body;
 }
 
-/** Uses XMLHttpRequest, because the API client's `fetch` does not report upload progress. */
-export async function uploadCover(
-  api: ApiClient,
-  file: Blob,
-  onProgress: (percent: number) => void,
-): Promise<CoverUploadResult> {
+type ProgressListener = (percent: number) => void;
+
+/** A `fetch` built on XMLHttpRequest, because the platform's does not report upload progress. */
+function fetchWithProgress(
+  request: Request,
+  body: Uint8Array<ArrayBuffer>,
+  onProgress: ProgressListener,
+) {
+  return new Promise<Response>((resolve, reject) => {
+    const xhr = new XMLHttpRequest();
+    xhr.open(request.method, request.url);
+    request.headers.forEach((value, name) => xhr.setRequestHeader(name, value));
+    request.signal.addEventListener('abort', () => xhr.abort());
+
+    xhr.upload.onprogress = ({ loaded }) => onProgress((100 * loaded) / body.length);
+    xhr.onerror = xhr.onabort = () => reject(new Error(`${request.url} sent no response.`));
+    xhr.onload = () => resolve(new Response(xhr.responseText, { status: xhr.status }));
+    xhr.send(body);
+  });
+}
+
+export async function uploadCover(api: ApiClient, file: Blob, onProgress: ProgressListener) {
   const boundary = randomUUID();
-  const body = await encodeMultipart(file, boundary);
-  const headers = {
-    ...api.getAuthHeaders(),
-    'Content-Type': `multipart/form-data; boundary=${boundary}`,
-  };
-
-  return new Promise((resolve, reject) => {
-    const request = new XMLHttpRequest();
-    request.open('POST', `${api.baseUrl}/covers`);
-    request.responseType = 'json';
-    request.timeout = LONG_TIMEOUT_MS;
-    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-
-    request.upload.onprogress = ({ loaded }) => onProgress((100 * loaded) / body.length);
-    request.onerror = () =>
-      reject(new ApiError('network', 'POST /covers did not reach the server'));
-    request.ontimeout = () =>
-      reject(new ApiError('timeout', `POST /covers timed out after ${LONG_TIMEOUT_MS} ms`));
-    request.onload = () => {
-      const { status, response } = request;
-      if (status === 200 && response) return resolve(response as CoverUploadResult);
-      const problem = response as Problem | null;
-      reject(
-        new ApiError('response', `POST /covers returned status ${status}`, { status, problem }),
-      );
-    };
-    request.send(body);
+  const bytes = await encodeMultipart(file, boundary);
+  return api.post('/covers', {
+    body: { file },
+    bodySerializer: () => bytes,
+    headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
+    fetch: (request: Request) => fetchWithProgress(request, bytes, onProgress),
+    timeoutMs: LONG_TIMEOUT_MS,
   });
 }

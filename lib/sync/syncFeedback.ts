@@ -1,7 +1,8 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { queryKeys } from '@/lib/api/queryKeys';
+import { applyReaderOutcome } from '@/lib/library/writeOutcome';
 import type { WriteOutcome } from '@/lib/sync/writeQueue';
 import { isAuthoringWrite, isAutomaticWrite, type Write, type WriteKind } from '@/lib/sync/writes';
 import { showToast } from '@/lib/toast';
@@ -16,26 +17,12 @@ const REFUSAL_MESSAGES: Record<WriteKind, string | null> = {
   restoreChapter: 'The chapter wasn’t restored.',
   setSaved: 'Your Library wasn’t changed.',
   setRating: 'Your rating wasn’t saved.',
-  fileClaim: 'Your report wasn’t sent.',
+  // useReportOutcomes shows a toast that leads to the refused report.
+  fileClaim: null,
   // The Reader shows its own state when a work stops being readable.
   saveProgress: null,
   recordRead: null,
 };
-
-/** The queries that screens lay a pending write over. */
-function getOverlaidQueryKeys({ kind, workId }: Write): QueryKey[] {
-  switch (kind) {
-    case 'saveProgress':
-    case 'recordRead':
-    case 'setSaved':
-    case 'setRating':
-      return [queryKeys.library(), queryKeys.work(workId)];
-    case 'fileClaim':
-      return [queryKeys.claims()];
-    default:
-      return [queryKeys.trash()];
-  }
-}
 
 /** Refetches, in the background, the queries that show an author's work as readers see it. */
 export function invalidatePublicQueries(queryClient: QueryClient, workId: string) {
@@ -52,14 +39,12 @@ export async function handleWriteOutcome(queryClient: QueryClient, { write, erro
   if (error && refusalMessage) {
     showToast(`${refusalMessage} ${getErrorMessage(error)}`, { tone: 'error' });
   }
-  if (isAuthoringWrite(write)) invalidatePublicQueries(queryClient, write.workId);
-  // Progress is sent every few seconds while reading, too often to refetch for.
-  const refetchType = write.kind === 'saveProgress' ? 'none' : 'active';
-  await Promise.all(
-    getOverlaidQueryKeys(write).map((queryKey) =>
-      queryClient.invalidateQueries({ queryKey, refetchType }),
-    ),
-  );
+  if (write.kind === 'fileClaim') {
+    return queryClient.invalidateQueries({ queryKey: queryKeys.claims() });
+  }
+  if (!isAuthoringWrite(write)) return applyReaderOutcome(queryClient, { write, error });
+  invalidatePublicQueries(queryClient, write.workId);
+  return queryClient.invalidateQueries({ queryKey: queryKeys.trash() });
 }
 
 /** Tells the user about waiting writes once, and again only after a write has gone through. */

@@ -39,7 +39,7 @@ it('saves open editors at once when the app leaves the foreground', async () => 
   });
 
   expect(writeValue).toHaveBeenCalledWith(
-    `draft/${chapter.chapterId}`,
+    `draft/${chapter.workId}/${chapter.chapterId}`,
     expect.objectContaining({ body: 'Last words.' }),
   );
 });

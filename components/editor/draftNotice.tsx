@@ -10,7 +10,7 @@ import { MAX_CHAPTER_BODY_LENGTH, MAX_CHAPTER_TITLE_LENGTH } from '@/lib/text/li
 
 import { Notice } from './notice';
 
-const PROBLEM_MESSAGES: Record<DraftProblem, string> = {
+const PROBLEM_MESSAGES: Record<Exclude<DraftProblem, 'unreadable'>, string> = {
   chapter_missing: 'This chapter was deleted. Your text is safe on this device.',
   body_too_long: `A chapter can have up to ${formatNumber(MAX_CHAPTER_BODY_LENGTH)} characters. This one is saved on this device and will sync once it is shorter.`,
   title_too_long: `A title can have up to ${MAX_CHAPTER_TITLE_LENGTH} characters. This chapter is saved on this device and will sync once the title is shorter.`,
@@ -19,19 +19,19 @@ const PROBLEM_MESSAGES: Record<DraftProblem, string> = {
 
 type DraftNoticeProps = { session: DraftSession; isInTrash: boolean; onReviewConflict: () => void };
 
-/** Shows the most urgent thing that keeps the draft from being saved or synced, if any. */
+/** Shows the highest-priority save or sync problem of the draft, if any. */
 export function DraftNotice({ session, isInTrash, onReviewConflict }: DraftNoticeProps) {
   const hasSaveFailed = useDraftState(session, (state) => state.status === 'save_failed');
   const hasConflict = useDraftState(session, (state) => state.conflict !== null);
   const problem = useDraftState(session, (state) => state.problem);
   const hasNewerText = useDraftState(session, (state) => state.hasNewerText);
-  const remedy = useMutation({
+  const mutation = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
     onError: showFailure,
   });
 
   function createAction(label: string, action: () => Promise<void>) {
-    return { label, disabled: remedy.isPending, onPress: () => remedy.mutate(action) };
+    return { label, disabled: mutation.isPending, onPress: () => mutation.mutate(action) };
   }
 
   async function saveAsNewChapter() {
@@ -48,7 +48,7 @@ export function DraftNotice({ session, isInTrash, onReviewConflict }: DraftNotic
       />
     );
   }
-  if (problem) {
+  if (problem && problem !== 'unreadable') {
     const action =
       problem === 'chapter_missing'
         ? createAction('Save as new chapter', saveAsNewChapter)

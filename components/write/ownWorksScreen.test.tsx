@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 
 import { createProblem } from '@/test/fakeApi';
 import { createFakeAuthoringServer } from '@/test/fakeAuthoringServer';
+import { pressButton } from '@/test/press';
 import { renderRoute, setOnline } from '@/test/render';
 
 it('lists a work with its counts and statuses', async () => {
@@ -16,7 +17,7 @@ it('lists a work with its counts and statuses', async () => {
   expect(screen.getByText('Synced')).toBeOnTheScreen();
 });
 
-it('creates and opens a work while offline', async () => {
+it('opens a new work while offline', async () => {
   const app = await renderRoute('/write', { api: createFakeAuthoringServer().api });
   await screen.findByText('Your first story starts here.');
   await setOnline(false);
@@ -25,6 +26,16 @@ it('creates and opens a work while offline', async () => {
 
   expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
   expect(app.getPathname()).toMatch(/^\/write\/[\da-f-]{36}$/);
+});
+
+it('leaves no work behind when New work is closed unchanged', async () => {
+  await renderRoute('/write', { api: createFakeAuthoringServer().api });
+  await screen.findByText('Your first story starts here.');
+  await pressButton('New work');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Your first story starts here.')).toBeOnTheScreen();
 });
 
 it('links a taken-down work to its claim, with the days left to appeal', async () => {

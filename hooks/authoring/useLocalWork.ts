@@ -5,9 +5,14 @@ import { useSync } from '@/providers/syncProvider';
 
 /** One of the author's works, with unsynced changes applied. A work in the trash is `missing`. */
 export function useLocalWork(workId: string) {
-  const work = useStore(useSync().localWorks.store, ({ works }) =>
+  const engine = useSync();
+  const storedWork = useStore(engine.localWorks.store, ({ works }) =>
     works.find(({ id }) => id === workId),
   );
+  const blankWork = useStore(engine.blankWork.store, ({ work }) =>
+    work?.id === workId ? work : undefined,
+  );
+  const work = storedWork ?? blankWork;
   const { status, error, retry } = useLoadStatus(work !== undefined);
 
   if (status !== 'ready') return { status, work: undefined, error, retry };

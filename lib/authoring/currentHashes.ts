@@ -4,6 +4,7 @@ import type { LocalChapter, LocalWork } from '@/lib/sync/types';
 
 /** Resolves with null when the chapter's newest text is not on the device. */
 async function hashCurrentChapter(engine: SyncEngine, chapter: LocalChapter) {
+  if (chapter.problem === 'unreadable') return null;
   const draft = await engine.drafts.readDraft(chapter.id);
   if (draft) return hashChapter(draft);
   const syncedText = await engine.syncedTexts.readText(chapter.id);

@@ -12,7 +12,7 @@ import { migrateDatabase } from '@/lib/storage/migrations';
 /** Use `batch` for atomic writes: `transaction` would interleave with other callers' queries. */
 export type Database = Omit<SqliteRemoteDatabase, 'transaction'>;
 
-export type AccountDatabase = {
+type AccountDatabase = {
   database: Database;
   /** Deletes the database file. Later queries reject instead of creating it again. */
   deleteDatabase(): Promise<void>;

@@ -13,7 +13,7 @@ function findLengthProblem({ title, body }: ChapterText): DraftProblem | null {
   return null;
 }
 
-/** A conflict or a missing chapter outlasts further typing, so `previous` passes them on. */
+/** Keeps the conflict or `chapter_missing` problem of `previous`, which typing does not resolve. */
 export function buildDraft(target: DraftTarget, text: ChapterText, previous?: DraftSummary): Draft {
   const title = removeInvalidCharacters(text.title);
   const body = removeInvalidCharacters(text.body);

@@ -26,7 +26,7 @@ export function createDraftPusher(context: SyncContext, options: Options) {
   const { api, database, drafts } = context;
   const scheduler = createRetryScheduler({ canRun: context.canSend, runTask: pushWorkDrafts });
 
-  /** An unacknowledged push goes out again unchanged, before any newer text. */
+  /** An unacknowledged push is resent unchanged, before any newer text. */
   async function preparePush(chapterId: string): Promise<PendingPush | null> {
     const pendingPush = await database
       .select()
@@ -82,7 +82,7 @@ export function createDraftPusher(context: SyncContext, options: Options) {
     return context.workMutex.runExclusive(workId, async () => {
       const mutationId = drafts.getSummary(chapterId)?.mutationId;
       const push = await pushOnce(chapterId);
-      // What went out was an earlier, unacknowledged push; the draft itself comes next.
+      // That was an earlier, unacknowledged push; the draft itself is sent next.
       if (push && push.mutationId !== mutationId) await pushOnce(chapterId);
     });
   }
@@ -90,11 +90,14 @@ export function createDraftPusher(context: SyncContext, options: Options) {
   /** A server error on one chapter does not hold back the other existing chapters. */
   async function pushWorkDrafts(workId: string) {
     if (options.isAwaitingCreation(workId)) return;
-    const workDrafts = drafts.getSummaries().filter((draft) => draft.workId === workId);
+    await drafts.reloadUnreadable(workId);
+    const workDrafts = drafts
+      .getSummaries()
+      .filter((draft) => draft.workId === workId && draft.problem !== 'unreadable');
     const serverErrors: unknown[] = [];
 
     for (const draft of sortByCreationOrder(workDrafts)) {
-      // The server appends new chapters, so one must not overtake another.
+      // The server appends new chapters, so they must be pushed in creationOrder.
       if (draft.baseRevision === 0 && serverErrors.length > 0) continue;
       try {
         await pushChapter(draft);

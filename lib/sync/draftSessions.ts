@@ -1,9 +1,7 @@
 import { readConflict, resolveConflict, type ConflictChoice } from '@/lib/sync/conflicts';
 import { createDraftBuffer, type BaseText, type DraftBuffer } from '@/lib/sync/draftBuffer';
 import type { SyncContext } from '@/lib/sync/syncContext';
-import type { ChapterText } from '@/lib/sync/types';
-
-export type ChapterLocation = { workId: string; chapterId: string };
+import type { ChapterLocation, ChapterText } from '@/lib/sync/types';
 
 export type DraftSession = Pick<DraftBuffer, 'store' | 'getText' | 'setText' | 'save'> & {
   replaceText(text: ChapterText): Promise<void>;
@@ -96,6 +94,10 @@ export function createDraftSessions(context: SyncContext, options: Options) {
 
   async function openSession(location: ChapterLocation): Promise<DraftSession> {
     const { workId, chapterId } = location;
+    if (drafts.getSummary(chapterId)?.problem === 'unreadable') {
+      await drafts.reloadUnreadable(workId);
+      options.requestPush(workId);
+    }
     const isOnDevice =
       openChapters.has(chapterId) ||
       drafts.getSummary(chapterId) ||

@@ -77,9 +77,10 @@ function toLocalChapter(
   draft: DraftSummary | undefined,
 ): LocalChapter {
   const differsFrom = (revision: number | null) => !!draft || revision !== chapter.revision;
+  const isReadable = draft && draft.problem !== 'unreadable';
   return {
     ...chapter,
-    ...(draft && { title: draft.title, wordCount: draft.wordCount, updatedAt: draft.savedAt }),
+    ...(isReadable && { title: draft.title, wordCount: draft.wordCount, updatedAt: draft.savedAt }),
     workId,
     syncStatus: getDraftSyncStatus(draft),
     problem: draft?.problem ?? null,
@@ -93,7 +94,7 @@ function getWorkSyncStatus({ writes, drafts }: WorkSources): SyncStatus {
   return drafts.length > 0 || writes.length > 0 ? 'saved_locally' : 'synced';
 }
 
-/** Returns null for a work that is in the trash or on its way there. */
+/** Returns null for a work that is in the trash or has a queued deletion. */
 export function buildLocalWork(sources: WorkSources): LocalWork | null {
   const baseWork = getBaseWork(sources);
   const work = removeUndoneDeletions(sources.writes).reduce(

@@ -76,6 +76,32 @@ describe('offline changes', () => {
   });
 });
 
+describe('a blank work', () => {
+  it('is neither listed nor queued', async () => {
+    const { device } = await startOffline();
+
+    const workId = device.engine.blankWork.startWork({ language: 'fi' });
+
+    expect(device.engine.localWorks.getWork(workId)).toBeNull();
+    expect(device.engine.queue.getPendingWrites()).toEqual([]);
+  });
+
+  it('is created by its first changes, also when they are concurrent', async () => {
+    const { server, device } = await startOffline();
+    const { blankWork, works } = device.engine;
+    const workId = blankWork.startWork({ language: 'fi' });
+
+    await Promise.all([
+      works.updateWork(workId, { title: 'Ash' }),
+      works.createChapters(workId, buildTexts('A')),
+    ]);
+    await device.setOnline(true);
+
+    expect(server.getWork(workId)).toMatchObject({ title: 'Ash', language: 'fi' });
+    expect(getTitles(server.listChapters(workId))).toEqual(['A']);
+  });
+});
+
 it('creates no chapter of a batch when one cannot be stored', async () => {
   const { device, workId } = await startOffline([]);
   const { write } = device.engine.storage;

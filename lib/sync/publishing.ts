@@ -22,7 +22,7 @@ export function createPublishing(context: SyncContext, options: Options) {
   const { api, drafts, syncedWorks } = context;
   const { queue, pusher, puller, sessions } = options;
 
-  /** Metadata goes first, so that text never goes out under an older content rating. */
+  /** Metadata is sent first, so that text is never published under an older content rating. */
   async function sendPendingChanges(workId: string) {
     await options.load();
     await sessions.saveAll();

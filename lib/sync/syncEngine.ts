@@ -4,8 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/lib/api/client';
 import { createAccountStorage } from '@/lib/storage/accountStorage';
 import { openAccountDatabase } from '@/lib/storage/database';
+import { createBlankWork } from '@/lib/sync/blankWork';
 import { createDraftPusher } from '@/lib/sync/draftPusher';
-import { createDraftSessions, type ChapterLocation } from '@/lib/sync/draftSessions';
+import { createDraftSessions } from '@/lib/sync/draftSessions';
 import { createDraftStore } from '@/lib/sync/draftStore';
 import { createKeyedMutex } from '@/lib/sync/keyedMutex';
 import { createLocalWorksStore } from '@/lib/sync/localWorksStore';
@@ -15,6 +16,7 @@ import { createSyncApi } from '@/lib/sync/syncApi';
 import type { SyncContext } from '@/lib/sync/syncContext';
 import { createSyncedTextStore } from '@/lib/sync/syncedTextStore';
 import { createSyncedWorkStore } from '@/lib/sync/syncedWorkStore';
+import type { ChapterLocation } from '@/lib/sync/types';
 import { createWorkActions } from '@/lib/sync/workActions';
 import { createWorkPuller } from '@/lib/sync/workPuller';
 import { createWriteQueue } from '@/lib/sync/writeQueue';
@@ -23,7 +25,7 @@ import { isAuthoringWrite, type Write } from '@/lib/sync/writes';
 
 const PULL_TASK_KEY = 'pull';
 
-export type SyncEngineOptions = {
+type SyncEngineOptions = {
   accountId: string;
   api: ApiClient;
   onWriteDeferred(write: Write): void;
@@ -87,7 +89,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
   });
   const localWorks = createLocalWorksStore({ syncedWorks, drafts, queue });
   const { requestPush } = pusher;
-  const works = createWorkActions(context, { queue, localWorks, load, requestPush });
+  const blankWork = createBlankWork(queue);
+  const works = createWorkActions(context, { queue, localWorks, blankWork, load, requestPush });
   const sessions = createDraftSessions(context, {
     requestPush,
     pullChapterText: puller.pullChapterText,
@@ -191,6 +194,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     drafts,
     syncedTexts,
     localWorks,
+    blankWork,
     works,
     publishing,
     load,
@@ -200,7 +204,6 @@ export function createSyncEngine(options: SyncEngineOptions) {
     wipeIfSynced,
     requestPull,
     pullNow: () => pullScheduler.runNow(PULL_TASK_KEY),
-    refreshWork: (workId: string) => load().then(() => puller.refreshWork(workId)),
     openSession: (chapter: ChapterLocation) => load().then(() => sessions.openSession(chapter)),
     saveOpenSessions: sessions.saveAll,
   };

@@ -7,6 +7,7 @@ const MESSAGES = {
   offline: 'You’re offline. This needs a connection.',
   not_synced: 'A chapter hasn’t synced yet. Open it to see why, then try again.',
   too_many_chapters: `A work can have up to ${formatNumber(MAX_CHAPTER_COUNT)} chapters.`,
+  unreadable: 'This chapter has unsynced changes that this device can’t read.',
   work_missing: 'This work is no longer here. Look for it in the trash.',
 };
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import type { ChapterLocation, DraftSession } from '@/lib/sync/draftSessions';
+import type { DraftSession } from '@/lib/sync/draftSessions';
+import type { ChapterLocation } from '@/lib/sync/types';
 import { createFakeAuthoringServer, type FakeAuthoringServer } from '@/test/fakeAuthoringServer';
 import { advanceTime, startDevice } from '@/test/syncDevice';
 

@@ -4,8 +4,11 @@ export type ChapterText = { title: string; body: string };
 
 export type SyncStatus = 'synced' | 'saved_locally' | 'conflict';
 
-/** Why a draft that is safe on the device cannot sync. */
-export type DraftProblem = 'chapter_missing' | 'body_too_long' | 'title_too_long' | 'refused';
+export type ChapterLocation = { workId: string; chapterId: string };
+
+/** Why a stored draft cannot sync. Only the ids of an `unreadable` draft are known. */
+export type DraftProblem =
+  'chapter_missing' | 'body_too_long' | 'title_too_long' | 'refused' | 'unreadable';
 
 /** Text that the server has not acknowledged. A draft exists only for as long as it is dirty. */
 export type Draft = DraftSummary & { body: string };

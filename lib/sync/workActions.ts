@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { WorkPatch } from '@/lib/api/schema.gen';
+import type { BlankWork } from '@/lib/sync/blankWork';
 import { buildDraft } from '@/lib/sync/buildDraft';
 import type { LocalWorksStore } from '@/lib/sync/localWorksStore';
 import type { SyncContext } from '@/lib/sync/syncContext';
@@ -12,6 +13,7 @@ import { MAX_CHAPTER_COUNT } from '@/lib/text/limits';
 type Options = {
   queue: WriteQueue;
   localWorks: LocalWorksStore;
+  blankWork: BlankWork;
   load(): Promise<void>;
   requestPush(workId: string): void;
 };
@@ -21,10 +23,11 @@ const getTimestamp = () => new Date().toISOString();
 /** Changes to works and chapter lists. Each resolves once it is stored on the device. */
 export function createWorkActions(context: SyncContext, options: Options) {
   const { drafts, syncedWorks } = context;
-  const { queue, localWorks } = options;
+  const { queue, localWorks, blankWork } = options;
 
   async function getExistingWork(workId: string) {
     await options.load();
+    await blankWork.persistWork(workId);
     const work = localWorks.getWork(workId);
     if (!work) throw new SyncError('work_missing');
     return work;
@@ -34,6 +37,11 @@ export function createWorkActions(context: SyncContext, options: Options) {
     const workId = randomUUID();
     await queue.enqueue({ kind: 'createWork', workId, metadata, at: getTimestamp() });
     return workId;
+  }
+
+  async function updateWork(workId: string, changes: WorkPatch) {
+    await blankWork.persistWork(workId);
+    await queue.enqueue({ kind: 'updateWork', workId, changes, at: getTimestamp() });
   }
 
   async function createChapters(workId: string, texts: ChapterText[]) {
@@ -55,7 +63,7 @@ export function createWorkActions(context: SyncContext, options: Options) {
     return newDrafts.map(({ chapterId }) => chapterId);
   }
 
-  /** Rescues the draft of a purged chapter, into a new work if its own is gone too. */
+  /** Copies a purged chapter's draft to a new chapter, in a new work if its own is purged too. */
   function moveDraftToNewChapter(missingChapterId: string) {
     return context.chapterMutex.runExclusive(missingChapterId, async () => {
       const draft = await drafts.readDraft(missingChapterId);
@@ -90,8 +98,7 @@ export function createWorkActions(context: SyncContext, options: Options) {
     moveDraftToNewChapter,
     deleteChapter,
     deleteWork,
-    updateWork: (workId: string, changes: WorkPatch) =>
-      queue.enqueue({ kind: 'updateWork', workId, changes, at: getTimestamp() }),
+    updateWork,
     restoreWork: (workId: string) => queue.enqueue({ kind: 'restoreWork', workId }),
     orderChapters: (workId: string, chapterIds: string[]) =>
       queue.enqueue({ kind: 'orderChapters', workId, chapterIds }),

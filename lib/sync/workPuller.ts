@@ -98,7 +98,6 @@ export function createWorkPuller(context: SyncContext) {
   return {
     storeWorkFrom,
     fetchWork,
-    refreshWork,
     pullChapterText,
     pullWorks,
     pullTexts,

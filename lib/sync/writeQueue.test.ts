@@ -10,8 +10,8 @@ import { advanceTime } from '@/test/syncDevice';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-const rate = (stars: number, workId = 'a'): Write => ({ kind: 'setRating', workId, stars });
-const rename = (title: string, workId = 'a'): Write => ({
+const buildRating = (stars: number, workId = 'a'): Write => ({ kind: 'setRating', workId, stars });
+const buildRename = (title: string, workId = 'a'): Write => ({
   kind: 'updateWork',
   workId,
   changes: { title },
@@ -32,7 +32,7 @@ function createQueue({ isOnline = true, storage = createAccountStorage(randomUUI
 
 it('sends stored writes in order after a restart', async () => {
   const offline = createQueue({ isOnline: false });
-  const writes = Array.from({ length: 12 }, (_, index) => rename(`Title ${index}`));
+  const writes = Array.from({ length: 12 }, (_, index) => buildRename(`Title ${index}`));
   for (const write of writes) await offline.queue.enqueue(write);
   const { queue, sendWrite } = createQueue({ storage: offline.storage });
 
@@ -45,31 +45,43 @@ it('sends stored writes in order after a restart', async () => {
 it('replaces an earlier rating of the same work, but no metadata change', async () => {
   const { queue } = createQueue({ isOnline: false });
 
-  for (const write of [rate(1), rate(2, 'b'), rename('One'), rename('Two'), rate(3)]) {
+  for (const write of [
+    buildRating(1),
+    buildRating(2, 'b'),
+    buildRename('One'),
+    buildRename('Two'),
+    buildRating(3),
+  ]) {
     await queue.enqueue(write);
   }
 
-  expect(queue.getPendingWrites()).toEqual([rate(2, 'b'), rename('One'), rename('Two'), rate(3)]);
+  expect(queue.getPendingWrites()).toEqual([
+    buildRating(2, 'b'),
+    buildRename('One'),
+    buildRename('Two'),
+    buildRating(3),
+  ]);
 });
 
 it('sends a write that replaced one in flight', async () => {
   const { queue, sendWrite } = createQueue();
-  sendWrite.mockImplementationOnce(() => queue.enqueue(rate(4)));
+  sendWrite.mockImplementationOnce(() => queue.enqueue(buildRating(4)));
 
-  await queue.enqueue(rate(3));
+  await queue.enqueue(buildRating(3));
   await advanceTime();
 
-  expect(sendWrite.mock.calls.flat()).toEqual([rate(3), rate(4)]);
+  expect(sendWrite.mock.calls.flat()).toEqual([buildRating(3), buildRating(4)]);
 });
 
 it('lets a failing work block its own later writes and no other work', async () => {
   const { queue, sendWrite } = createQueue();
   sendWrite.mockRejectedValueOnce(buildError(500, 'internal_error'));
 
-  for (const write of [rename('One'), rename('Two'), rate(3, 'b')]) await queue.enqueue(write);
+  for (const write of [buildRename('One'), buildRename('Two'), buildRating(3, 'b')])
+    await queue.enqueue(write);
   await advanceTime();
 
-  expect(queue.getPendingWrites()).toEqual([rename('One'), rename('Two')]);
+  expect(queue.getPendingWrites()).toEqual([buildRename('One'), buildRename('Two')]);
 });
 
 it.each([
@@ -81,18 +93,18 @@ it.each([
   const { queue, sendWrite, onDeferred } = createQueue();
   sendWrite.mockRejectedValueOnce(error);
 
-  await queue.enqueue(rate(3));
+  await queue.enqueue(buildRating(3));
   await advanceTime(2_000);
 
   expect(sendWrite).toHaveBeenCalledTimes(2);
-  expect(onDeferred).toHaveBeenCalledWith(rate(3));
+  expect(onDeferred).toHaveBeenCalledWith(buildRating(3));
 });
 
 it('backs off while the failure lasts', async () => {
   const { queue, sendWrite } = createQueue();
   sendWrite.mockRejectedValue(buildError(500, 'internal_error'));
 
-  await queue.enqueue(rate(3));
+  await queue.enqueue(buildRating(3));
   await advanceTime(60_000);
 
   expect(sendWrite.mock.calls.length).toBeLessThanOrEqual(6);
@@ -102,7 +114,7 @@ it('waits for Retry-After', async () => {
   const { queue, sendWrite } = createQueue();
   sendWrite.mockRejectedValueOnce(buildError(429, 'rate_limited', 30));
 
-  await queue.enqueue(rate(3));
+  await queue.enqueue(buildRating(3));
   await advanceTime(29_000);
 
   expect(sendWrite).toHaveBeenCalledTimes(1);
@@ -112,10 +124,10 @@ it('keeps a write after a 401', async () => {
   const { queue, sendWrite } = createQueue();
   sendWrite.mockRejectedValue(buildError(401, 'unauthenticated'));
 
-  await queue.enqueue(rate(3));
+  await queue.enqueue(buildRating(3));
   await advanceTime();
 
-  expect(queue.getPendingWrites()).toEqual([rate(3)]);
+  expect(queue.getPendingWrites()).toEqual([buildRating(3)]);
 });
 
 it('drops and reports a write refused with another 4xx', async () => {
@@ -125,10 +137,10 @@ it('drops and reports a write refused with another 4xx', async () => {
   queue.onSettled(listener);
   sendWrite.mockRejectedValueOnce(error);
 
-  await queue.enqueue(rate(3));
+  await queue.enqueue(buildRating(3));
   await advanceTime();
 
-  expect(listener).toHaveBeenCalledWith({ write: rate(3), error });
+  expect(listener).toHaveBeenCalledWith({ write: buildRating(3), error });
   expect(queue.getPendingWrites()).toEqual([]);
 });
 
@@ -136,7 +148,7 @@ it('rejects a write that the device cannot store', async () => {
   const { queue, storage } = createQueue();
   jest.spyOn(storage, 'write').mockRejectedValue(new Error('disk full'));
 
-  await expect(queue.enqueue(rate(3))).rejects.toThrow('disk full');
+  await expect(queue.enqueue(buildRating(3))).rejects.toThrow('disk full');
 
   expect(queue.getPendingWrites()).toEqual([]);
 });

@@ -1,4 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { User } from '@/lib/api/schema.gen';
 
 import { createFakeAuthoringServer, type FakeAuthoringServer } from './fakeAuthoringServer';
 import { renderRoute } from './render';
@@ -26,6 +29,10 @@ export function createServedWork({ chapters = [{}], ...fields }: WorkOptions = {
 }
 
 export type ServedWork = ReturnType<typeof createServedWork>;
+
+export function storeUnreadableDraft(user: User, { workId, chapter }: ServedWork) {
+  return AsyncStorage.setItem(`account/${user.id}/draft/${workId}/${chapter.id}`, '{');
+}
 
 export async function openEditor({ api, editorPath }: ServedWork) {
   const app = await renderRoute(editorPath, { api });

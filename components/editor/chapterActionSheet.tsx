@@ -1,5 +1,6 @@
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
 import { useChapterAction, type ChapterAction } from '@/hooks/editor/useChapterAction';
+import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
 import { getReleaseErrorMessage } from '@/lib/editor/releaseErrors';
 import { RIGHTS_STATEMENT } from '@/lib/editor/rightsStatement';
 import { playLightHaptic } from '@/lib/haptics';
@@ -69,10 +70,7 @@ export function ChapterActionSheet({
   const mutation = useChapterAction(chapter);
   const { successMessage, ...texts } = getActionTexts(action, work, chapter);
 
-  function handleClose() {
-    mutation.reset();
-    onClose();
-  }
+  const handleClose = createCloseHandler(mutation, onClose);
 
   function handleSuccess() {
     playLightHaptic();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { MAX_CHAPTER_BODY_LENGTH } from '@/lib/text/limits';
 import {
@@ -7,10 +8,12 @@ import {
   getBodyInput,
   openEditor,
   OPENING,
+  storeUnreadableDraft,
   typeBody,
 } from '@/test/editorFixtures';
 import { pressButton } from '@/test/press';
 import { renderRoute, setOnline } from '@/test/render';
+import { buildUser } from '@/test/users';
 
 function selectBodyRange(start: number, end: number) {
   fireEvent(getBodyInput(), 'selectionChange', { nativeEvent: { selection: { start, end } } });
@@ -67,6 +70,41 @@ describe('saving', () => {
 
     expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
   });
+});
+
+it('opens the synced text once an unreadable draft is discarded', async () => {
+  const served = createServedWork();
+  const user = buildUser();
+  await storeUnreadableDraft(user, served);
+  await renderRoute(served.editorPath, { api: served.api, user });
+  await screen.findByText('Your latest changes can’t be read.');
+
+  await pressButton('Discard those changes');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(getBodyInput().props.defaultValue).toBe(OPENING));
+});
+
+it.each([
+  ['shows the chapter list on a tablet', 834, 1],
+  ['hides the chapter list on a phone in landscape', 390, 0],
+])('%s', async (_, height, expectedCount) => {
+  const originalWindow = Dimensions.get('window');
+  Dimensions.set({ window: { ...originalWindow, width: 844, height } });
+
+  await openEditor(createServedWork());
+  const addButtons = screen.queryAllByRole('button', { name: 'Add chapter' });
+  Dimensions.set({ window: originalWindow });
+
+  expect(addButtons).toHaveLength(expectedCount);
+});
+
+it('joins the lines of a pasted title', async () => {
+  await openEditor(createServedWork());
+
+  fireEvent.changeText(screen.getByLabelText('Chapter title'), 'High\r\nWater\n');
+
+  expect(screen.getByLabelText('Chapter title')).toHaveDisplayValue('High Water');
 });
 
 describe('the body input', () => {

@@ -2,15 +2,18 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ErrorState, RefusedState } from '@/components/ui/queryStates';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { useDraftSession } from '@/hooks/authoring/useDraftSession';
 import { useLocalWork } from '@/hooks/authoring/useLocalWork';
+import { useHasSidebar } from '@/hooks/editor/useHasSidebar';
 import { useOpenChapter, type OpenChapter } from '@/hooks/editor/useOpenChapter';
 import { useReaderPreferences } from '@/hooks/reader/useReaderPreferences';
-import { useIsTablet } from '@/hooks/ui/useIsTablet';
+import { useIsOnline } from '@/providers/connectivity';
 
 import { ChapterSidebar } from './chapterSidebar';
 import { DraftEditor } from './draftEditor';
 import { EditorFallback, EditorSkeleton } from './editorFallback';
+import { UnreadableDraftState } from './unreadableDraftState';
 
 function DraftLoader(openChapter: OpenChapter) {
   const draft = useDraftSession(openChapter.work.id, openChapter.chapter.id);
@@ -19,7 +22,11 @@ function DraftLoader(openChapter: OpenChapter) {
   if (draft.status === 'error') {
     return (
       <EditorFallback>
-        <ErrorState error={draft.error} onRetry={draft.retry} />
+        {openChapter.chapter.problem === 'unreadable' ? (
+          <UnreadableDraftState chapter={openChapter.chapter} onRetry={draft.retry} />
+        ) : (
+          <ErrorState error={draft.error} onRetry={draft.retry} />
+        )}
       </EditorFallback>
     );
   }
@@ -30,25 +37,26 @@ function DraftLoader(openChapter: OpenChapter) {
 export function ChapterEditorScreen({ workId, chapterId }: { workId: string; chapterId: string }) {
   const localWork = useLocalWork(workId);
   const openChapter = useOpenChapter(localWork.work, chapterId);
-  const isTablet = useIsTablet();
+  const hasSidebar = useHasSidebar();
+  const isOnline = useIsOnline();
+
+  function renderMissingState() {
+    if (localWork.status === 'error') {
+      return <ErrorState error={localWork.error} onRetry={localWork.retry} />;
+    }
+    if (isOnline) return <RefusedState reason="not_found" />;
+    return <NeedsConnectionState message="This chapter isn’t on this device yet." />;
+  }
 
   function renderEditor() {
     if (openChapter) return <DraftLoader key={chapterId} {...openChapter} />;
     if (localWork.status === 'loading') return <EditorSkeleton />;
-    return (
-      <EditorFallback>
-        {localWork.status === 'error' ? (
-          <ErrorState error={localWork.error} onRetry={localWork.retry} />
-        ) : (
-          <RefusedState reason="not_found" />
-        )}
-      </EditorFallback>
-    );
+    return <EditorFallback>{renderMissingState()}</EditorFallback>;
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: 'row' }}>
-      {isTablet && <ChapterSidebar work={localWork.work} selectedChapterId={chapterId} />}
+      {hasSidebar && <ChapterSidebar work={localWork.work} selectedChapterId={chapterId} />}
       <View className="flex-1">{renderEditor()}</View>
     </KeyboardAvoidingView>
   );

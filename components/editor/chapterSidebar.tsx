@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/iconButton';
 import { Text } from '@/components/ui/text';
-import { ChapterPane } from '@/components/write/chapterPane';
+import { ChapterList } from '@/components/write/chapterList';
 import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
 import { getWorkTitle } from '@/lib/labels/work';
 import { goBack } from '@/lib/navigation';
@@ -34,11 +34,13 @@ export function ChapterSidebar({ work, selectedChapterId }: ChapterSidebarProps)
         )}
       </View>
       {work && (
-        <ChapterPane
-          workId={work.id}
-          selectedChapterId={selectedChapterId}
-          onSelectChapter={(chapterId) => router.setParams({ chapterId })}
-        />
+        <View className="flex-1">
+          <ChapterList
+            work={work}
+            selectedChapterId={selectedChapterId}
+            onSelectChapter={(chapterId) => router.setParams({ chapterId })}
+          />
+        </View>
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import { FieldMessage } from '@/components/ui/fieldMessage';
 import { Sheet } from '@/components/ui/sheet';
 import { useDraftState } from '@/hooks/authoring/useDraftSession';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
 import type { ConflictChoice } from '@/lib/sync/conflicts';
 import type { DraftSession } from '@/lib/sync/draftSessions';
 import type { TextDirection } from '@/lib/text/direction';
@@ -34,10 +35,7 @@ export function ConflictSheet({ session, direction, isOpen, onClose }: ConflictS
     onPress: () => resolution.mutate(choice),
   });
 
-  function handleClose() {
-    resolution.reset();
-    onClose();
-  }
+  const handleClose = createCloseHandler(resolution, onClose);
 
   return (
     <Sheet

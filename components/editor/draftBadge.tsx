@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { SyncBadge } from '@/components/write/syncBadge';
+import { SYNC_BADGES, SyncBadge } from '@/components/write/syncBadge';
 import { useDraftState } from '@/hooks/authoring/useDraftSession';
+import { useStatusAnnouncement } from '@/hooks/editor/useStatusAnnouncement';
 import type { DraftSession } from '@/lib/sync/draftSessions';
 
 import { BadgeBacking } from './badgeBacking';
@@ -9,6 +10,7 @@ import { BadgeBacking } from './badgeBacking';
 /** Subscribes by itself, so that a status change re-renders nothing else. */
 export function DraftBadge({ session }: { session: DraftSession }) {
   const status = useDraftState(session, (state) => state.status);
+  useStatusAnnouncement(status, SYNC_BADGES[status].label);
   return (
     <View testID="draft-status" className="mr-2 shrink">
       <BadgeBacking>

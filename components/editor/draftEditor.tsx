@@ -9,10 +9,10 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/iconButton';
 import { useConflictListener } from '@/hooks/editor/useConflictListener';
+import { useHasSidebar } from '@/hooks/editor/useHasSidebar';
 import type { OpenChapter } from '@/hooks/editor/useOpenChapter';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
-import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import type { DraftSession } from '@/lib/sync/draftSessions';
 import type { ChapterText } from '@/lib/sync/types';
 import { getLanguageDirection } from '@/lib/text/direction';
@@ -33,7 +33,7 @@ type DraftEditorProps = OpenChapter & { session: DraftSession };
 export function DraftEditor({ work, chapter, isInTrash, session }: DraftEditorProps) {
   const palette = useReaderPalette();
   const isFocused = useIsFocused();
-  const isTablet = useIsTablet();
+  const hasSidebar = useHasSidebar();
   const [openSheet, setOpenSheet] = useState<EditorSheet | null>(null);
   const [previewText, setPreviewText] = useState<ChapterText | null>(null);
   const chapterNumber = work.chapters.indexOf(chapter) + 1;
@@ -54,7 +54,7 @@ export function DraftEditor({ work, chapter, isInTrash, session }: DraftEditorPr
     <EditorPage>
       <EditorHeader>
         <DraftBadge session={session} />
-        {isTablet && chapter.isEdited && (
+        {hasSidebar && chapter.isEdited && (
           <Button
             label="Publish changes"
             size="small"

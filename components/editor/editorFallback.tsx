@@ -5,8 +5,8 @@ import { ProseColumn } from '@/components/prose/proseColumn';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
+import { useHasSidebar } from '@/hooks/editor/useHasSidebar';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
-import { useIsTablet } from '@/hooks/ui/useIsTablet';
 
 import { EditorHeader } from './editorHeader';
 import { EditorPage } from './editorPage';
@@ -33,6 +33,6 @@ export function EditorSkeleton() {
 
 /** Hosts an error or refused state, which needs the app's dark background. */
 export function EditorFallback({ children }: { children: ReactNode }) {
-  const isTablet = useIsTablet();
-  return <Screen header={isTablet ? undefined : <Header />}>{children}</Screen>;
+  const hasSidebar = useHasSidebar();
+  return <Screen header={hasSidebar ? undefined : <Header />}>{children}</Screen>;
 }

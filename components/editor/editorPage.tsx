@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasSidebar } from '@/hooks/editor/useHasSidebar';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
-import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
 import { useServices } from '@/providers/servicesProvider';
 
@@ -12,11 +12,11 @@ export function EditorPage({ children }: { children: ReactNode }) {
   const { SystemBars } = useServices();
   const palette = useReaderPalette();
   const insets = useScreenInsets();
-  const isTablet = useIsTablet();
+  const hasSidebar = useHasSidebar();
   const isFocused = useIsFocused();
 
-  // A tablet's status bar also spans the dark chapter list, so it keeps a dark ground.
-  const layout = isTablet
+  // A tablet's status bar also spans the dark chapter list, so it keeps a dark background.
+  const layout = hasSidebar
     ? { marginTop: insets.top }
     : { paddingTop: insets.top, paddingLeft: insets.left };
 
@@ -25,7 +25,7 @@ export function EditorPage({ children }: { children: ReactNode }) {
       className="flex-1"
       style={[layout, { backgroundColor: palette.page, paddingRight: insets.right }]}
     >
-      {isFocused && !isTablet && <SystemBars style={palette.statusBarStyle} />}
+      {isFocused && !hasSidebar && <SystemBars style={palette.statusBarStyle} />}
       {children}
     </View>
   );

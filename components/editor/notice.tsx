@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { ProseColumn } from '@/components/prose/proseColumn';
 import { Text } from '@/components/ui/text';
@@ -7,16 +7,22 @@ import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 
 import { PageLink } from './pageLink';
 
-export type NoticeProps = {
+type NoticeProps = {
   message?: string;
   leading?: ReactNode;
   action?: { label: string; onPress: () => void; disabled?: boolean };
   isAlert?: boolean;
 };
 
-/** A strip in the reader's colours with a message and the action that settles it. */
+/** A strip in the reader's colours with a message and the action that resolves it. */
 export function Notice({ message, leading, action, isAlert = false }: NoticeProps) {
   const palette = useReaderPalette();
+
+  // Native screen readers do not announce a view for its alert role.
+  useEffect(() => {
+    if (isAlert && message) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAlert, message]);
+
   return (
     <View
       role={isAlert ? 'alert' : undefined}

@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { Badge } from '@/components/ui/badge';
-import { useIsTablet } from '@/hooks/ui/useIsTablet';
+import { useHasSidebar } from '@/hooks/editor/useHasSidebar';
 import { formatUpcomingTime } from '@/lib/format/dates';
 import type { LocalChapter } from '@/lib/sync/types';
 
@@ -13,7 +13,7 @@ type ReleaseNoticeProps = { chapter: LocalChapter; onOpenSheet: (sheet: EditorSh
 
 /** Shows a pending schedule, or that readers have an older text than the one being edited. */
 export function ReleaseNotice({ chapter, onOpenSheet }: ReleaseNoticeProps) {
-  const isTablet = useIsTablet();
+  const hasSidebar = useHasSidebar();
 
   if (chapter.scheduledAt !== null) {
     return (
@@ -37,7 +37,7 @@ export function ReleaseNotice({ chapter, onOpenSheet }: ReleaseNoticeProps) {
     );
   }
   // On a tablet the chapter list has the badge, and the header has the button.
-  if (!chapter.isEdited || isTablet) return null;
+  if (!chapter.isEdited || hasSidebar) return null;
   return (
     <Notice
       leading={

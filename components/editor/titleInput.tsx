@@ -1,12 +1,17 @@
 import { useState } from 'react';
 
 import { TextInput } from '@/components/ui/textInput';
+import { autoHeightStyle, getTitleInputProps } from '@/components/write/titleInputProps';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import type { DraftSession } from '@/lib/sync/draftSessions';
 import type { TextDirection } from '@/lib/text/direction';
 import { fonts } from '@/lib/theme/fonts';
 
 import { getInputStyle } from './inputStyle';
+
+const MAX_FONT_SCALE = 1.5;
+// A longer title scrolls, so that it cannot push the body off a small screen.
+const MAX_HEIGHT = 116;
 
 type TitleInputProps = {
   session: DraftSession;
@@ -29,23 +34,26 @@ export function TitleInput({ session, direction, onFocusChange, onSubmit }: Titl
       aria-label="Chapter title"
       placeholder="Chapter title"
       value={title}
-      onChangeText={handleTextChange}
+      {...getTitleInputProps(handleTextChange, onSubmit)}
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
-      onSubmitEditing={onSubmit}
       returnKeyType="next"
-      submitBehavior="submit"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
       keyboardAppearance={palette.statusBarStyle === 'light' ? 'dark' : 'light'}
       placeholderTextColor={palette.secondaryText}
       style={[
         getInputStyle(direction),
+        autoHeightStyle,
         {
           color: palette.text,
           fontFamily: fonts.serif.semibold,
           fontSize: 26,
+          lineHeight: 34,
           minHeight: 48,
-          paddingVertical: 4,
+          maxHeight: MAX_HEIGHT,
+          paddingTop: 7,
+          paddingBottom: 7,
         },
       ]}
     />

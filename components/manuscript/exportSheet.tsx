@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/listRow';
 import { Sheet } from '@/components/ui/sheet';
 import { useExportWork } from '@/hooks/manuscript/useExportWork';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
 import { colors } from '@/lib/theme/colors';
 
 const FORMAT_ROWS = [
@@ -25,10 +26,7 @@ export function ExportSheet({ workId, title, isOpen, onClose }: ExportSheetProps
   const exportWork = useExportWork(workId, title);
   const pendingFormat = exportWork.isPending ? exportWork.variables : null;
 
-  function handleClose() {
-    exportWork.reset();
-    onClose();
-  }
+  const handleClose = createCloseHandler(exportWork, onClose);
 
   return (
     <Sheet

@@ -3,17 +3,17 @@ import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { FieldMessage } from '@/components/ui/fieldMessage';
 import { Header } from '@/components/ui/header';
 import { LeaveGuard } from '@/components/ui/leaveGuard';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/sectionHeader';
 import { Text } from '@/components/ui/text';
+import { WorkTitleField } from '@/components/write/workTitleField';
 import { useImportChapters } from '@/hooks/manuscript/useImportChapters';
 import type { Manuscript } from '@/hooks/manuscript/useManuscriptPreview';
 import { getErrorMessage } from '@/lib/api/errorMessage';
-import { MAX_WORK_TITLE_LENGTH } from '@/lib/authoring/workValidation';
+import { getTitleLengthError } from '@/lib/authoring/workValidation';
 import { formatCount } from '@/lib/format/numbers';
 import {
   buildChapterText,
@@ -22,7 +22,6 @@ import {
   isIncluded,
   updateSections,
 } from '@/lib/manuscript/importPreview';
-import { countCodePoints } from '@/lib/text/unicode';
 import { showToast } from '@/lib/toast';
 
 import { ImportChapterList } from './importChapterList';
@@ -40,10 +39,10 @@ export function ImportPreview({ manuscript, workId, ...encodingProps }: ImportPr
   const includedChapters = chapters.filter(isIncluded);
   const wordCount = includedChapters.reduce((sum, chapter) => sum + countChapterWords(chapter), 0);
   const chapterCountText = formatCount(includedChapters.length, 'chapter');
-  const isTitleTooLong = !workId && countCodePoints(title) > MAX_WORK_TITLE_LENGTH;
+  const titleError = workId ? undefined : getTitleLengthError(title);
   const hasEdits = sections !== manuscript.sections || title !== manuscript.title;
 
-  // Navigates from an effect, because the leave guard is lifted only by the render before it.
+  // Navigates from an effect, because the leave guard is deactivated only by the render before it.
   const importedWorkId = importChapters.data;
   useEffect(() => {
     if (importedWorkId) router.dismissTo(`/write/${importedWorkId}`);
@@ -59,19 +58,7 @@ export function ImportPreview({ manuscript, workId, ...encodingProps }: ImportPr
 
   const listHeader = (
     <View className="gap-4 px-5 pt-2">
-      {!workId && (
-        <Field
-          label="Title"
-          isSerif
-          value={title}
-          onChangeText={setTitle}
-          error={
-            isTitleTooLong
-              ? `A title can have up to ${MAX_WORK_TITLE_LENGTH} characters.`
-              : undefined
-          }
-        />
-      )}
+      {!workId && <WorkTitleField value={title} error={titleError} onChange={setTitle} />}
       <ImportOptions
         {...encodingProps}
         manuscript={manuscript}
@@ -91,7 +78,9 @@ export function ImportPreview({ manuscript, workId, ...encodingProps }: ImportPr
       <FieldMessage error={importChapters.error && getErrorMessage(importChapters.error)} />
       <Button
         label={`Import ${chapterCountText}`}
-        disabled={includedChapters.length === 0 || isTitleTooLong || encodingProps.isDecoding}
+        disabled={
+          includedChapters.length === 0 || titleError !== undefined || encodingProps.isDecoding
+        }
         isLoading={importChapters.isPending || importChapters.isSuccess}
         onPress={handleImport}
       />

@@ -57,7 +57,7 @@ describe('ImportScreen', () => {
     expect(served.api.getRequests('put', '/chapters/{id}')).toEqual([]);
   });
 
-  it('creates a new work under the file’s title', async () => {
+  it('creates a new work with the file’s title and the author’s first language', async () => {
     const served = createServer();
     await pickFile(served, { path: '/write/import' });
 
@@ -65,7 +65,7 @@ describe('ImportScreen', () => {
 
     await waitFor(() =>
       expect(served.api.getRequests('post', '/works')).toMatchObject([
-        { body: { title: 'The Lighthouse' } },
+        { body: { title: 'The Lighthouse', language: 'en' } },
       ]),
     );
   });

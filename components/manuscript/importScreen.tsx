@@ -3,10 +3,10 @@ import FileX from 'lucide-react-native/icons/file-x';
 
 import { Header } from '@/components/ui/header';
 import { ListSkeleton } from '@/components/ui/listSkeleton';
-import { OfflineState } from '@/components/ui/queryStates';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/stateView';
 import { LocalWorkView } from '@/components/write/localWorkView';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { useManuscriptPreview } from '@/hooks/manuscript/useManuscriptPreview';
 import { getImportErrorMessage } from '@/lib/manuscript/importErrors';
 import type { LocalWork } from '@/lib/sync/types';
@@ -40,7 +40,7 @@ function ImportFlow({ work }: { work?: LocalWork }) {
   const pickAction = { onPress: pickFile, isPrimary: true, isLoading };
 
   function renderState() {
-    if (!isOnline) return <OfflineState />;
+    if (!isOnline) return <NeedsConnectionState message="Importing a file needs a connection." />;
     if (errorMessage) {
       return (
         <StateView

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
 import type { ReleasePlan } from '@/hooks/schedule/useReleasePlan';
 import { useScheduleChapters } from '@/hooks/schedule/useScheduleActions';
+import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
 import { getReleaseErrorMessage } from '@/lib/editor/releaseErrors';
 import { RIGHTS_STATEMENT } from '@/lib/editor/rightsStatement';
 import { formatCount } from '@/lib/format/numbers';
@@ -18,10 +19,7 @@ export function ScheduleButton({ workId, plan }: { workId: string; plan: Release
   const chapterCount = plan.timesById.size;
   const countText = formatCount(chapterCount, 'chapter');
 
-  function handleClose() {
-    schedule.reset();
-    setIsConfirming(false);
-  }
+  const handleClose = createCloseHandler(schedule, () => setIsConfirming(false));
 
   function handleSuccess() {
     showToast(`Scheduled ${countText}.`, { tone: 'success' });

@@ -69,6 +69,7 @@ export function ScheduleForm({
           <Button
             variant="link"
             size="small"
+            className="-mr-2"
             label={plan.isAllSelected ? 'Select none' : 'Select all'}
             onPress={plan.toggleAll}
           />

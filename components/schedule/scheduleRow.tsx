@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { Badge } from '@/components/ui/badge';
 import { Checkbox } from '@/components/ui/checkbox';
 import { ListRow } from '@/components/ui/listRow';
-import { canSchedule } from '@/hooks/schedule/useReleasePlan';
+import { getReleaseBlocker } from '@/lib/authoring/releaseSelection';
 import { formatCount } from '@/lib/format/numbers';
 import { formatReleaseTime } from '@/lib/schedule/releaseLabels';
 import type { LocalChapter } from '@/lib/sync/types';
@@ -42,13 +42,14 @@ export function ScheduleRow({
       />
     );
   }
-  const length = chapter.wordCount > 0 ? formatCount(chapter.wordCount, 'word') : 'No text yet';
+  const blocker = getReleaseBlocker(chapter);
+  const details = blocker ?? formatCount(chapter.wordCount, 'word');
   return (
     <Checkbox
       label={title}
-      description={plannedTime ? `${formatReleaseTime(plannedTime)} · ${length}` : length}
+      description={plannedTime ? `${formatReleaseTime(plannedTime)} · ${details}` : details}
       isChecked={plannedTime !== undefined}
-      disabled={!canSchedule(chapter)}
+      disabled={blocker !== null}
       onChange={onToggle}
       className="px-5"
     />

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/button';
-import { createServedWork, type ServedWork } from '@/test/editorFixtures';
+import { createServedWork, storeUnreadableDraft, type ServedWork } from '@/test/editorFixtures';
 import { pressButton } from '@/test/press';
 import { renderRoute } from '@/test/render';
+import { buildUser } from '@/test/users';
 import type { DateTimePickerProps } from '@/types/services';
 
 const SUNDAY = new Date(2099, 0, 4, 18, 30);
@@ -63,6 +64,16 @@ describe('ScheduleScreen', () => {
     await pressButton('Select all');
 
     expect(screen.getByRole('button', { name: 'Schedule 2 chapters' })).toBeEnabled();
+  });
+
+  it('does not offer a chapter that cannot sync', async () => {
+    const served = createServedWork();
+    const user = buildUser();
+    await storeUnreadableDraft(user, served);
+
+    await renderRoute(`/write/${served.workId}/schedule`, { api: served.api, user });
+
+    expect(await screen.findByRole('checkbox', { name: 'Low Water' })).toBeDisabled();
   });
 
   it('refuses a time in the past', async () => {

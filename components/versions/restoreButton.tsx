@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
 import { useRestoreVersion } from '@/hooks/versions/useRestoreVersion';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
 import type { DraftSession } from '@/lib/sync/draftSessions';
 import type { ChapterText } from '@/lib/sync/types';
 import { showToast } from '@/lib/toast';
@@ -25,10 +26,7 @@ export function RestoreButton({ workId, chapterId, session, version }: RestoreBu
   const [isConfirming, setIsConfirming] = useState(false);
   const restore = useRestoreVersion(chapterId, session);
 
-  function handleClose() {
-    restore.reset();
-    setIsConfirming(false);
-  }
+  const handleClose = createCloseHandler(restore, () => setIsConfirming(false));
 
   function handleSuccess() {
     setIsConfirming(false);

@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/queryView';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
 import { StateView } from '@/components/ui/stateView';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { useVersions } from '@/hooks/versions/useVersions';
 import { flattenPages } from '@/lib/api/pagination';
 import type { ChapterVersionSummary } from '@/lib/api/schema.gen';
@@ -35,7 +36,13 @@ export function VersionHistoryScreen({ workId, chapterId }: { workId: string; ch
 
   return (
     <Screen header={<Header title="Version history" />}>
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton />}
+        offlineState={
+          <NeedsConnectionState message="Version history needs a connection. You can keep writing without one." />
+        }
+      >
         {() =>
           versions.length === 0 ? (
             <StateView

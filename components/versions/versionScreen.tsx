@@ -8,6 +8,7 @@ import { ErrorState } from '@/components/ui/queryStates';
 import { QueryView } from '@/components/ui/queryView';
 import { Screen } from '@/components/ui/screen';
 import { UnderlineTabs } from '@/components/ui/underlineTabs';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { useDraftSession } from '@/hooks/authoring/useDraftSession';
 import { useLocalWork } from '@/hooks/authoring/useLocalWork';
 import { useVersion } from '@/hooks/versions/useVersion';
@@ -72,7 +73,11 @@ export function VersionScreen({ workId, chapterId, versionId }: VersionScreenPro
         )
       }
     >
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton />}
+        offlineState={<NeedsConnectionState message="This version isn’t on this device." />}
+      >
         {(version) => (
           <>
             <UnderlineTabs options={TAB_OPTIONS} value={tab} onChange={setTab} />

@@ -10,7 +10,7 @@ export function AppealLink({ takedown }: { takedown: Takedown }) {
   return (
     <Touchable
       onPress={() => router.push(`/claims/${takedown.claimId}`)}
-      className="min-h-11 flex-row flex-wrap content-center items-center gap-x-2 self-start"
+      className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2 self-start"
     >
       <Text weight="semibold" color="accent">
         {canAppeal(takedown) ? 'Appeal' : 'View claim'}

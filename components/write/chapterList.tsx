@@ -70,7 +70,7 @@ export function ChapterList({
         ListHeaderComponent={
           <>
             {header}
-            <SectionHeader title="Chapters" className="pl-5 pr-2">
+            <SectionHeader title="Chapters" className="pl-5 pr-3">
               <Button
                 label="Add"
                 accessibilityLabel="Add chapter"

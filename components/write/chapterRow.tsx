@@ -53,6 +53,7 @@ export function ChapterRow({ chapter, index, isSelected, onPress, onOpenMenu }: 
       </Pressable>
       <Touchable
         aria-current={isSelected}
+        accessibilityState={{ selected: isSelected }}
         onPress={onPress}
         onLongPress={startDrag}
         className="min-h-[60px] flex-1 flex-row items-center gap-3 py-2"

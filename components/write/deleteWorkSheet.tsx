@@ -17,8 +17,9 @@ export function DeleteWorkSheet({ work, isOpen, onClose }: DeleteWorkSheetProps)
   function deleteWork() {
     const restoreWork = () => void works.restoreWork(work.id).catch(showFailure);
     onClose();
+    // Navigates first, so that the closing screen does not show "No longer available".
+    router.dismissTo('/write');
     works.deleteWork(work.id).then(() => {
-      router.dismissTo('/write');
       showToast('Work moved to the trash.', { action: { label: 'Undo', onPress: restoreWork } });
     }, showFailure);
   }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Header } from '@/components/ui/header';
-import { ErrorState, OfflineState, RefusedState } from '@/components/ui/queryStates';
+import { ErrorState, RefusedState } from '@/components/ui/queryStates';
 import { Screen } from '@/components/ui/screen';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { useLocalWork } from '@/hooks/authoring/useLocalWork';
 import type { LocalWork } from '@/lib/sync/types';
 import { useIsOnline } from '@/providers/connectivity';
@@ -14,7 +15,7 @@ type LocalWorkViewProps = {
   children(work: LocalWork): ReactNode;
 };
 
-/** Renders a screen about one of the author's works, or the state that stands in for it. */
+/** Renders a screen about one of the author's works, or its loading, error or missing state. */
 export function LocalWorkView({ workId, title, skeleton, children }: LocalWorkViewProps) {
   const { status, work, error, retry } = useLocalWork(workId);
   const isOnline = useIsOnline();
@@ -24,7 +25,12 @@ export function LocalWorkView({ workId, title, skeleton, children }: LocalWorkVi
     <Screen header={<Header title={title} />}>
       {status === 'loading' && skeleton}
       {status === 'error' && <ErrorState error={error} onRetry={retry} />}
-      {status === 'missing' && (isOnline ? <RefusedState reason="not_found" /> : <OfflineState />)}
+      {status === 'missing' &&
+        (isOnline ? (
+          <RefusedState reason="not_found" />
+        ) : (
+          <NeedsConnectionState message="This work isn’t on this device yet." />
+        ))}
     </Screen>
   );
 }

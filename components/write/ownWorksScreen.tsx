@@ -15,25 +15,23 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
 import { Skeleton } from '@/components/ui/skeleton';
 import { StateView } from '@/components/ui/stateView';
+import { CoverSkeleton } from '@/components/work/workSkeletons';
 import { OWN_WORK_COVER_WIDTH, OwnWorkCard } from '@/components/write/ownWorkCard';
 import { useCreateWork } from '@/hooks/authoring/useCreateWork';
 import { useLocalWorks } from '@/hooks/authoring/useLocalWorks';
-import { COVER_HEIGHT_RATIO } from '@/lib/cover/coverCrop';
+import { showFailure } from '@/lib/authoring/showFailure';
 import { useCurrentUser } from '@/providers/sessionProvider';
 import { useSync } from '@/providers/syncProvider';
 
 const SKELETON_ROW_COUNT = 3;
-const skeletonCoverStyle = {
-  width: OWN_WORK_COVER_WIDTH,
-  height: OWN_WORK_COVER_WIDTH * COVER_HEIGHT_RATIO,
-};
 
 export function OwnWorksScreen() {
   const { works, status, error, retry } = useLocalWorks();
   const { displayName } = useCurrentUser();
   const createWork = useCreateWork();
   const isEmpty = status === 'ready' && works.length === 0;
-  useFocusEffect(useSync().requestPull);
+  const { requestPull, pullNow } = useSync();
+  useFocusEffect(requestPull);
 
   return (
     <Screen header={<Header title="Write" variant="large" actions={<HeaderActions />} />}>
@@ -52,7 +50,7 @@ export function OwnWorksScreen() {
           data={works}
           keyExtractor={(work) => work.id}
           renderItem={({ item }) => <OwnWorkCard work={item} authorName={displayName} />}
-          onRefresh={retry}
+          onRefresh={() => pullNow().catch(showFailure)}
           contentContainerStyle={{ paddingTop: 4 }}
           hasFloatingButton
         />
@@ -74,10 +72,10 @@ function HeaderActions() {
 
 function OwnWorksSkeleton() {
   return (
-    <View role="progressbar" aria-label="Loading" className="flex-1 gap-3 px-5 pt-1">
+    <View accessible role="progressbar" aria-label="Loading" className="flex-1 gap-3 px-5 pt-1">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-4 p-3.5">
-          <Skeleton style={skeletonCoverStyle} />
+          <CoverSkeleton width={OWN_WORK_COVER_WIDTH} />
           <View className="flex-1 gap-2.5">
             <Skeleton className="h-4 w-3/4" />
             <Skeleton className="h-3 w-1/2" />

@@ -9,6 +9,7 @@ import { ScreenList } from '@/components/ui/screenList';
 import { StateView } from '@/components/ui/stateView';
 import { Text } from '@/components/ui/text';
 import { LocalWorkView } from '@/components/write/localWorkView';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { PublicationRecordCard } from '@/components/write/publicationRecordCard';
 import { usePublicationRecords } from '@/hooks/authoring/usePublicationRecords';
 import { flattenPages } from '@/lib/api/pagination';
@@ -42,7 +43,11 @@ function EmptyHistory() {
 function RecordList({ work }: { work: LocalWork }) {
   const query = usePublicationRecords(work.id);
   return (
-    <QueryView query={query} skeleton={<ListSkeleton />}>
+    <QueryView
+      query={query}
+      skeleton={<ListSkeleton />}
+      offlineState={<NeedsConnectionState message="Publication history needs a connection." />}
+    >
       {(data) => (
         <ScreenList
           data={flattenPages(data)}

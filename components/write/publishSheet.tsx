@@ -5,6 +5,7 @@ import { Checkbox } from '@/components/ui/checkbox';
 import { FieldMessage } from '@/components/ui/fieldMessage';
 import { ListSheet } from '@/components/ui/listSheet';
 import { Text } from '@/components/ui/text';
+import { useChapterSelection } from '@/hooks/authoring/useChapterSelection';
 import { usePublishWork } from '@/hooks/authoring/useWorkPublishing';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { getPreselectedChapterIds, getReleaseBlocker } from '@/lib/authoring/releaseSelection';
@@ -18,18 +19,12 @@ type PublishSheetProps = { work: LocalWork; isOpen: boolean; onClose(): void };
 /** The rights confirmation. Give it a new `key` for each opening, so that it starts unchecked. */
 export function PublishSheet({ work, isOpen, onClose }: PublishSheetProps) {
   const publication = usePublishWork(work.id);
-  const [selectedIds, setSelectedIds] = useState(() => new Set(getPreselectedChapterIds(work)));
+  const { selectedIds, toggleChapter } = useChapterSelection(() => getPreselectedChapterIds(work));
   const [hasRights, setHasRights] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const chapterIds = work.chapters.map(({ id }) => id).filter((id) => selectedIds.has(id));
   const willBeVisible = chapterIds.length > 0 || work.chapters.some(({ published }) => published);
-
-  function toggleChapter(chapterId: string) {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(chapterId)) nextIds.add(chapterId);
-    setSelectedIds(nextIds);
-  }
 
   function publishWork() {
     setHasSubmitted(true);

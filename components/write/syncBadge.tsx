@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
 import type { DraftStatus } from '@/lib/sync/draftBuffer';
 
-const BADGES: Record<DraftStatus, BadgeProps> = {
+export const SYNC_BADGES: Record<DraftStatus, BadgeProps> = {
   synced: { label: 'Synced', tone: 'success', icon: CloudCheck },
   saved_locally: { label: 'Saved locally', tone: 'info', icon: Smartphone },
   conflict: { label: 'Conflict', tone: 'warning', icon: TriangleAlert },
@@ -21,6 +21,6 @@ type SyncBadgeProps = {
 };
 
 export function SyncBadge({ status, isSubdued = false }: SyncBadgeProps) {
-  const badge = BADGES[status];
+  const badge = SYNC_BADGES[status];
   return <Badge {...badge} tone={isSubdued && status === 'synced' ? 'neutral' : badge.tone} />;
 }

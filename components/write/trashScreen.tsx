@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screenList';
 import { StateView } from '@/components/ui/stateView';
 import { Text } from '@/components/ui/text';
+import { NeedsConnectionState } from '@/components/write/needsConnectionState';
 import { useTrash } from '@/hooks/authoring/useTrash';
 import type { TrashItem } from '@/lib/api/schema.gen';
 import { formatDaysLeft } from '@/lib/authoring/formatDaysLeft';
@@ -27,7 +28,11 @@ export function TrashScreen() {
   return (
     <Screen header={<Header title="Trash" />}>
       {items.length === 0 ? (
-        <QueryView query={query} skeleton={<ListSkeleton />}>
+        <QueryView
+          query={query}
+          skeleton={<ListSkeleton />}
+          offlineState={<NeedsConnectionState message="The trash needs a connection." />}
+        >
           {() => <StateView icon={Trash} title="The trash is empty." message={RETENTION_NOTICE} />}
         </QueryView>
       ) : (
@@ -59,7 +64,7 @@ function TrashRow({ item, onRestore }: { item: TrashItem; onRestore(): void }) {
       icon={isWork ? BookText : FileText}
       title={title}
       subtitle={`${origin}\n${details}`}
-      className="pr-2"
+      className="pr-3"
       trailing={
         <Button
           label="Restore"

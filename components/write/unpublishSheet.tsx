@@ -1,6 +1,7 @@
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
 import { useUnpublishWork } from '@/hooks/authoring/useWorkPublishing';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
 import { describeCanceledSchedules } from '@/lib/authoring/describeCanceledSchedules';
 import type { LocalWork } from '@/lib/sync/types';
 import { showToast } from '@/lib/toast';
@@ -10,10 +11,7 @@ type UnpublishSheetProps = { work: LocalWork; isOpen: boolean; onClose(): void }
 export function UnpublishSheet({ work, isOpen, onClose }: UnpublishSheetProps) {
   const unpublication = useUnpublishWork(work.id);
 
-  function closeSheet() {
-    unpublication.reset();
-    onClose();
-  }
+  const closeSheet = createCloseHandler(unpublication, onClose);
 
   function unpublishWork() {
     unpublication.mutate(undefined, {

@@ -1,7 +1,7 @@
 import { Badge, type BadgeProps } from '@/components/ui/badge';
 import type { Visibility } from '@/lib/api/schema.gen';
 
-export const VISIBILITY_BADGES: Record<Visibility, BadgeProps> = {
+const VISIBILITY_BADGES: Record<Visibility, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },
   published: { label: 'Published', tone: 'success' },
   unpublished: { label: 'Unpublished', tone: 'warning' },

@@ -2,14 +2,16 @@ import { View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
 import { CoverField } from '@/components/write/coverField';
+import { autoHeightStyle } from '@/components/write/titleInputProps';
 import { WorkChoices } from '@/components/write/workChoices';
 import { WorkNotice } from '@/components/write/workNotice';
+import { WorkTitleField } from '@/components/write/workTitleField';
 import type { WorkForm } from '@/hooks/authoring/useWorkForm';
 import { MAX_WORK_SUMMARY_LENGTH } from '@/lib/authoring/workValidation';
 import type { LocalWork } from '@/lib/sync/types';
 
 // The text fields come first and stay short, so the keyboard of a small phone covers neither.
-const summaryStyle = { maxHeight: 130 };
+const summaryStyle = [autoHeightStyle, { minHeight: 66, maxHeight: 130 }];
 
 export function WorkDetailsForm({ work, form }: { work: LocalWork; form: WorkForm }) {
   return (
@@ -17,16 +19,11 @@ export function WorkDetailsForm({ work, form }: { work: LocalWork; form: WorkFor
       <View className="flex-row gap-4">
         <CoverField work={work} onRemove={() => form.saveChoice({ coverKey: '' })} />
         <View className="flex-1 gap-2.5">
-          <Field
-            label="Title"
-            placeholder="Title"
+          <WorkTitleField
             isLabelHidden
-            isSerif
-            autoCapitalize="words"
-            returnKeyType="done"
             value={form.values.title}
             error={form.errors.title}
-            onChangeText={(text) => form.setText('title', text)}
+            onChange={(text) => form.setText('title', text)}
             onBlur={form.saveTexts}
           />
           <Field

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useRef, useState } from 'react';
 import { Keyboard, View, type FlatList } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
@@ -30,6 +31,7 @@ export function WorkEditorScreen({ workId }: { workId: string }) {
 
 function WorkEditor({ work }: { work: LocalWork }) {
   const form = useWorkForm(work);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const listRef = useRef<FlatList<LocalChapter>>(null);
   const [publishSheet, setPublishSheet] = useState({ isOpen: false, openCount: 0 });
 
@@ -49,6 +51,8 @@ function WorkEditor({ work }: { work: LocalWork }) {
   }
 
   function renderMainAction() {
+    // Above the keyboard of a small phone, the footer would cover the summary.
+    if (isKeyboardVisible) return null;
     if (work.visibility === 'draft' || work.visibility === 'unpublished') {
       return <Button label="Publish" onPress={() => startPublishing().catch(showFailure)} />;
     }
@@ -99,7 +103,7 @@ function WorkEditor({ work }: { work: LocalWork }) {
 
 function WorkEditorSkeleton() {
   return (
-    <View role="progressbar" aria-label="Loading" className="gap-3.5 px-5">
+    <View accessible role="progressbar" aria-label="Loading" className="gap-3.5 px-5">
       <View className="flex-row gap-4">
         <Skeleton className="h-[150px] w-[100px]" />
         <View className="flex-1 gap-2.5">

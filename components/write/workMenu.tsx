@@ -20,6 +20,7 @@ type SheetName = 'menu' | 'export' | 'unpublish' | 'delete';
 export function WorkMenu({ work }: { work: LocalWork }) {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const isPublished = work.visibility === 'published';
+  const hasChapters = work.chapters.length > 0;
 
   const getSheetProps = (name: SheetName) => ({
     isOpen: openSheet === name,
@@ -39,7 +40,13 @@ export function WorkMenu({ work }: { work: LocalWork }) {
       disabled: !isPublished,
       onPress: () => router.push(`/write/${work.id}/schedule`),
     },
-    { label: 'Export', icon: Share, onPress: () => setOpenSheet('export') },
+    {
+      label: 'Export',
+      description: hasChapters ? undefined : 'Add a chapter first',
+      icon: Share,
+      disabled: !hasChapters,
+      onPress: () => setOpenSheet('export'),
+    },
     {
       label: 'Analytics',
       description: work.firstPublishedAt ? undefined : 'For published works',

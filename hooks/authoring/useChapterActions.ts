@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { showFailure } from '@/lib/authoring/showFailure';
@@ -10,7 +11,7 @@ import { useSync } from '@/providers/syncProvider';
 
 export function useChapterActions(work: LocalWork, onChapterAdded: (chapterId: string) => void) {
   const { works } = useSync();
-  // A dropped row has to stay where it landed while the new order is being stored.
+  // A dropped row has to keep its new index while the new order is being stored.
   const [storingOrder, setStoringOrder] = useState<LocalWork['chapters'] | null>(null);
   const chapters = storingOrder ?? work.chapters;
 
@@ -25,6 +26,7 @@ export function useChapterActions(work: LocalWork, onChapterAdded: (chapterId: s
     const chapterIds = movedChapters.map(({ id }) => id);
     setStoringOrder(movedChapters);
     playLightHaptic();
+    AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${chapters.length}.`);
     void works
       .orderChapters(work.id, chapterIds)
       .catch(showFailure)

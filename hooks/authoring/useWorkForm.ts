@@ -15,7 +15,7 @@ type TypedTexts = Partial<Record<TextField, string>>;
 
 export type WorkForm = ReturnType<typeof useWorkForm>;
 
-/** Typed text lies over the work until it is valid and stored, so a pull never overwrites it. */
+/** Typed text overrides the work's fields until it is valid and stored, so a pull never overwrites it. */
 export function useWorkForm(work: LocalWork) {
   const { works } = useSync();
   const [typedTexts, setTypedTexts] = useState<TypedTexts>({});

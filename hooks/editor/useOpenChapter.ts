@@ -6,7 +6,7 @@ export type OpenChapter = { work: LocalWork; chapter: LocalChapter; isInTrash: b
 
 /**
  * Finds `chapterId` in `work`. When another device moves it to the trash, the last known chapter
- * is returned, so that the editor stays open under the author's hands.
+ * is returned, so that the editor stays open while the author types.
  */
 export function useOpenChapter(work: LocalWork | undefined, chapterId: string): OpenChapter | null {
   const [lastKnown, setLastKnown] = useState<OpenChapter | null>(null);

@@ -1,12 +1,14 @@
 import { max } from 'date-fns/max';
 import { useState } from 'react';
 
+import { useChapterSelection } from '@/hooks/authoring/useChapterSelection';
+import { getReleaseBlocker } from '@/lib/authoring/releaseSelection';
 import { WEEK_IN_DAYS } from '@/lib/schedule/releaseLabels';
 import { getDefaultReleaseTime, getReleaseTime } from '@/lib/schedule/releaseTimes';
 import type { LocalChapter } from '@/lib/sync/types';
 
-export function canSchedule({ published, scheduledAt, wordCount }: LocalChapter): boolean {
-  return !published && scheduledAt === null && wordCount > 0;
+function canSchedule(chapter: LocalChapter): boolean {
+  return !chapter.published && chapter.scheduledAt === null && !getReleaseBlocker(chapter);
 }
 
 function getTimeAfterSchedules(chapters: LocalChapter[]): Date {
@@ -17,26 +19,20 @@ function getTimeAfterSchedules(chapters: LocalChapter[]): Date {
 
 /** The author's choice of chapters, first time and interval, and the release times that follow. */
 export function useReleasePlan(chapters: LocalChapter[], initialChapterId: string | undefined) {
-  const [selectedIds, setSelectedIds] = useState(
-    () => new Set(initialChapterId ? [initialChapterId] : []),
+  const { selectedIds, setSelectedIds, toggleChapter } = useChapterSelection(() =>
+    initialChapterId ? [initialChapterId] : [],
   );
   const [firstTime, setFirstTime] = useState(() => getTimeAfterSchedules(chapters));
   const [intervalDays, setIntervalDays] = useState(WEEK_IN_DAYS);
 
   const candidateIds = chapters.filter(canSchedule).map(({ id }) => id);
-  // Chapters go out in reading order, whatever order they were selected in.
+  // Chapters are released in reading order, whatever order they were selected in.
   const timesById = new Map(
     candidateIds
       .filter((id) => selectedIds.has(id))
       .map((id, index) => [id, getReleaseTime(firstTime, intervalDays, index)]),
   );
   const isAllSelected = timesById.size === candidateIds.length;
-
-  function toggleChapter(chapterId: string) {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(chapterId)) nextIds.add(chapterId);
-    setSelectedIds(nextIds);
-  }
 
   return {
     firstTime,

@@ -13,7 +13,7 @@ import {
 export const SNAPSHOT_DELAY_MS = 700;
 const MAX_SNAPSHOT_DELAY_MS = 5_000;
 
-export type BodyEditorState = {
+type BodyEditorState = {
   /** The text and selection that were last written into the input. Typing does not update it. */
   inputState: TextState;
   /** True from a programmatic edit until the user next types or moves the cursor. */

@@ -3,7 +3,7 @@ import { SCENE_BREAK, splitParagraphs } from '@/lib/text/paragraphs';
 
 import { createCursor, replaceRange, type TextRange, type TextState } from './textRange';
 
-export type EmphasisStyle = 'italic' | 'bold';
+type EmphasisStyle = 'italic' | 'bold';
 
 const MARKERS: Record<EmphasisStyle, string> = { italic: '*', bold: '**' };
 const WORD_CHARACTER = /[\p{L}\p{N}\p{M}'’]/u;

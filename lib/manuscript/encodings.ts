@@ -1,4 +1,4 @@
-export type EncodingOption = {
+type EncodingOption = {
   /** A WHATWG encoding label. */
   value: string;
   label: string;

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirmSheet';
 import { Header } from '@/components/ui/header';
 import { ListSkeleton } from '@/components/ui/listSkeleton';
 import { ErrorState } from '@/components/ui/queryStates';
@@ -12,9 +11,9 @@ import { StateView } from '@/components/ui/stateView';
 import { useDownloadSettings } from '@/hooks/downloads/useDownloadSettings';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
 import type { DownloadedWork } from '@/lib/downloads/chapterStorage';
-import { formatByteSize } from '@/lib/format/numbers';
 
 import { DownloadRow } from './downloadRow';
+import { RemoveDownloadSheet } from './removeDownloadSheet';
 import { StorageSummary } from './storageSummary';
 
 const emptyState = (
@@ -29,9 +28,7 @@ const emptyState = (
 export function DownloadsScreen() {
   const downloads = useDownloads();
   const { query, clearCache, removeDownload } = useDownloadSettings();
-  // The download stays selected while its sheet closes, so the sheet's text does not change.
-  const [removal, setRemoval] = useState<{ download: DownloadedWork; isOpen: boolean }>();
-  const closeSheet = () => setRemoval(removal && { ...removal, isOpen: false });
+  const [selectedDownload, setSelectedDownload] = useState<DownloadedWork | null>(null);
 
   return (
     <Screen header={<Header title="Downloads" />}>
@@ -44,10 +41,7 @@ export function DownloadsScreen() {
           data={downloads}
           keyExtractor={({ workId }) => workId}
           renderItem={({ item }) => (
-            <DownloadRow
-              download={item}
-              onRemove={() => setRemoval({ download: item, isOpen: true })}
-            />
+            <DownloadRow download={item} onRemove={() => setSelectedDownload(item)} />
           )}
           ListHeaderComponent={
             <StorageSummary
@@ -59,20 +53,12 @@ export function DownloadsScreen() {
           ListEmptyComponent={emptyState}
         />
       )}
-      {removal && (
-        <ConfirmSheet
-          isOpen={removal.isOpen}
-          onClose={closeSheet}
-          title="Remove this download?"
-          message={`Removing “${removal.download.title}” frees ${formatByteSize(removal.download.byteCount)}. Your place in it is kept.`}
-          confirmLabel="Remove download"
-          isDestructive
-          onConfirm={() => {
-            removeDownload(removal.download.workId);
-            closeSheet();
-          }}
-        />
-      )}
+      <RemoveDownloadSheet
+        workTitle={selectedDownload?.title ?? ''}
+        isOpen={selectedDownload !== null}
+        onRemove={() => selectedDownload && removeDownload(selectedDownload.workId)}
+        onClose={() => setSelectedDownload(null)}
+      />
     </Screen>
   );
 }

@@ -8,9 +8,13 @@ import { Text } from '@/components/ui/text';
 import { CACHE_BYTE_LIMIT, type DownloadedWork } from '@/lib/downloads/chapterStorage';
 import { formatByteSize, formatCount } from '@/lib/format/numbers';
 
-type Props = { downloads: DownloadedWork[]; cacheByteCount: number; onClearCache: () => void };
+type StorageSummaryProps = {
+  downloads: DownloadedWork[];
+  cacheByteCount: number;
+  onClearCache: () => void;
+};
 
-export function StorageSummary({ downloads, cacheByteCount, onClearCache }: Props) {
+export function StorageSummary({ downloads, cacheByteCount, onClearCache }: StorageSummaryProps) {
   const downloadByteCount = downloads.reduce((total, { byteCount }) => total + byteCount, 0);
 
   return (

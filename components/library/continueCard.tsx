@@ -13,6 +13,8 @@ import { continueReading, openWork } from '@/lib/navigation';
 import { ProgressLine } from './progressLine';
 
 const COVER_WIDTH = 88;
+/** Any larger, and a long word no longer fits beside the cover. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 type ContinueCardProps = { entry: LibraryEntry; work: WorkSummary; onLongPress: () => void };
 
@@ -26,7 +28,12 @@ export function ContinueCard({ entry, work, onLongPress }: ContinueCardProps) {
       </Touchable>
       <View className="flex-1 gap-2">
         <Touchable aria-label={describeEntry(entry)} className="items-start" {...openProps}>
-          <Text role="none" variant="heading" numberOfLines={2}>
+          <Text
+            role="none"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {work.title}
           </Text>
           <ProgressLine entry={entry} />

@@ -1,6 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { ScreenList, type ScreenListProps } from '@/components/ui/screenList';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
@@ -19,12 +17,10 @@ type LibraryListProps = Pick<
 > & { entries: LibraryEntry[]; hasContinueCard: boolean };
 
 export function LibraryList({ entries, hasContinueCard, ...listProps }: LibraryListProps) {
-  const listRef = useRef<FlashListRef<LibraryEntry>>(null);
   const downloadedIds = new Set(useDownloads().map(({ workId }) => workId));
   const removeEntry = useRemoveEntry();
   const [menuEntry, setMenuEntry] = useState<LibraryEntry | null>(null);
   const continueEntry = hasContinueCard ? findContinueEntry(entries) : undefined;
-  useScrollToTop(listRef);
 
   function renderEntry({ item: entry }: { item: LibraryEntry }) {
     if (!entry.work) return <UnavailableRow entry={entry} onRemove={() => removeEntry(entry)} />;
@@ -42,7 +38,6 @@ export function LibraryList({ entries, hasContinueCard, ...listProps }: LibraryL
     <>
       <ScreenList
         {...listProps}
-        ref={listRef}
         data={entries.filter((entry) => entry !== continueEntry)}
         keyExtractor={(entry) => entry.workId}
         getItemType={(entry) => entry.availability}

@@ -16,12 +16,11 @@ import { WorkRowsSkeleton } from '@/components/work/workSkeletons';
 import { useLibrary } from '@/hooks/library/useLibrary';
 import type { LibraryView } from '@/lib/api/schema.gen';
 import { createOptions } from '@/lib/labels/option';
+import { MAX_QUERY_LENGTH } from '@/lib/search/query';
 
 import { LibraryEmptyState } from './libraryEmptyState';
 import { LibraryList } from './libraryList';
 import { LIBRARY_COVER_WIDTH } from './libraryRow';
-
-const MAX_QUERY_LENGTH = 100;
 
 const VIEW_OPTIONS = createOptions<LibraryView>({
   saved: 'Saved',

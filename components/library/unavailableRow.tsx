@@ -21,10 +21,14 @@ export function UnavailableRow({ entry, onRemove }: UnavailableRowProps) {
       <CoverFrame width={LIBRARY_COVER_WIDTH}>
         <Icon icon={isAgeRestricted ? Lock : BookDashed} color="textTertiary" />
       </CoverFrame>
-      <Text color="textSecondary" className="flex-1">
-        {REFUSALS[isAgeRestricted ? 'age_restricted' : 'not_found'].title}
-      </Text>
-      {entry.isSaved && <Button label="Remove" variant="link" size="small" onPress={onRemove} />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between">
+        <Text color="textSecondary" className="max-w-full">
+          {REFUSALS[isAgeRestricted ? 'age_restricted' : 'not_found'].title}
+        </Text>
+        {entry.isSaved && (
+          <Button label="Remove" variant="link" size="small" className="-ml-2" onPress={onRemove} />
+        )}
+      </View>
     </View>
   );
 }

@@ -7,13 +7,13 @@ import { formatAverageRating, type RatingTotals } from '@/lib/format/numbers';
 
 type WorkFactsProps = { totals: RatingTotals; facts: string[] };
 
-/** One line: the average rating, then `facts`. */
+/** The average rating, then `facts`. */
 export function WorkFacts({ totals, facts }: WorkFactsProps) {
   const isRated = totals.ratingCount > 0;
   return (
     <View className="max-w-full flex-row items-center gap-1">
       {isRated && <Icon icon={Star} size={13} color="warning" isFilled />}
-      <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
+      <Text variant="caption" color="textSecondary" numberOfLines={2} className="shrink">
         <Text variant="caption" color={isRated ? 'textPrimary' : 'textSecondary'}>
           {formatAverageRating(totals)}
         </Text>

@@ -7,7 +7,7 @@ import { COVER_ASPECT_RATIO } from '@/lib/cover/palettes';
 import { WORK_ROW_COVER_WIDTH } from './workRow';
 
 const GRID_ROW_COUNT = 3;
-const LIST_ROW_COUNT = 6;
+const LIST_ROW_COUNT = 10;
 
 export function CoverSkeleton({ width }: { width: number }) {
   return (

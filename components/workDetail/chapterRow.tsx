@@ -6,14 +6,14 @@ import { ActivityIndicator, View } from 'react-native';
 import { IconButton } from '@/components/ui/iconButton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { WorkDownload } from '@/hooks/downloads/useWorkDownload';
 import type { ChapterSummary } from '@/lib/api/schema.gen';
 import { formatShortDate } from '@/lib/format/dates';
 import { formatPercent } from '@/lib/format/numbers';
 import { formatChapterTitle, formatReadingTime } from '@/lib/format/reading';
 import { openChapter } from '@/lib/navigation';
+import { FINISHED_PCT } from '@/lib/reading/position';
 import { colors } from '@/lib/theme/colors';
-
-import type { WorkDownload } from './downloadAction';
 
 type ChapterRowProps = {
   workId: string;
@@ -34,7 +34,7 @@ export const ChapterRow = memo(function ChapterRow({
   download,
 }: ChapterRowProps) {
   const title = formatChapterTitle(chapter.title, chapterNumber);
-  const isInProgress = offsetPct !== undefined && offsetPct < 100;
+  const isInProgress = offsetPct !== undefined && offsetPct < FINISHED_PCT;
   const isRead = isOpened && !isInProgress;
   const date = formatShortDate(chapter.publishedAt);
   const length = isInProgress

@@ -3,15 +3,15 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirmSheet';
-import type { useWorkDownload } from '@/hooks/downloads/useWorkDownload';
+import { RemoveDownloadSheet } from '@/components/downloads/removeDownloadSheet';
+import type { WorkDownload } from '@/hooks/downloads/useWorkDownload';
 import { formatPercent } from '@/lib/format/numbers';
 
 import { WorkActionButton } from './workActionButton';
 
-export type WorkDownload = ReturnType<typeof useWorkDownload>;
+type DownloadActionProps = { workTitle: string; download: WorkDownload };
 
-export function DownloadAction({ download }: { download: WorkDownload }) {
+export function DownloadAction({ workTitle, download }: DownloadActionProps) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   if (download.status === 'downloading') {
@@ -38,16 +38,11 @@ export function DownloadAction({ download }: { download: WorkDownload }) {
         isIconFilled={false}
         onPress={isComplete ? () => setIsConfirmingRemoval(true) : download.downloadWork}
       />
-      <ConfirmSheet
+      <RemoveDownloadSheet
+        workTitle={workTitle}
         isOpen={isConfirmingRemoval}
+        onRemove={download.removeDownload}
         onClose={() => setIsConfirmingRemoval(false)}
-        title="Remove this download?"
-        message="You’ll need a connection to read it again. Your place in the story is kept."
-        confirmLabel="Remove download"
-        onConfirm={() => {
-          setIsConfirmingRemoval(false);
-          download.removeDownload();
-        }}
       />
     </>
   );

@@ -8,10 +8,11 @@ import { View } from 'react-native';
 
 import { RateSheet } from '@/components/rating/rateSheet';
 import { ActionSheet } from '@/components/ui/actionSheet';
+import type { WorkDownload } from '@/hooks/downloads/useWorkDownload';
 import { useSaveWork } from '@/hooks/library/useSaveWork';
 import type { WorkDetail } from '@/lib/api/schema.gen';
 
-import { DownloadAction, type WorkDownload } from './downloadAction';
+import { DownloadAction } from './downloadAction';
 import { getReportActions } from './reportActions';
 import { WorkActionButton } from './workActionButton';
 
@@ -36,7 +37,7 @@ export function WorkActions({ work, download }: { work: WorkDetail; download: Wo
         isActive={stars !== null}
         onPress={() => setOpenSheet('rate')}
       />
-      <DownloadAction download={download} />
+      <DownloadAction workTitle={work.title} download={download} />
       {isAuthor ? (
         <WorkActionButton
           icon={PenLine}

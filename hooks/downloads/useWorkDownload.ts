@@ -6,8 +6,10 @@ import { useReading } from '@/providers/readingProvider';
 
 import { showDownloadError } from './showDownloadError';
 
-export type ChapterDownloadStatus = 'none' | 'downloading' | 'downloaded';
-export type WorkDownloadStatus = 'none' | 'partial' | 'downloading' | 'complete';
+export type WorkDownload = ReturnType<typeof useWorkDownload>;
+
+type ChapterDownloadStatus = 'none' | 'downloading' | 'downloaded';
+type WorkDownloadStatus = 'none' | 'partial' | 'downloading' | 'complete';
 
 function getWorkStatus(statuses: ChapterDownloadStatus[]): WorkDownloadStatus {
   if (statuses.includes('downloading')) return 'downloading';

@@ -26,7 +26,7 @@ const WIDTH_CLASSES: [RegExp, number][] = [
 ];
 const DEFAULT_WIDTH = 0.66;
 
-export type TitleLayout = { fontSize: number; lines: string[] };
+type TitleLayout = { fontSize: number; lines: string[] };
 
 function measureText(text: string): number {
   let width = 0;

@@ -13,7 +13,7 @@ import { readerThemes } from '@/lib/theme/readerThemes';
 import { ProseParagraph } from './proseParagraph';
 import { TapArea } from './tapArea';
 
-type Props = Omit<FlashListProps<Paragraph>, 'data' | 'renderItem'> & {
+type ParagraphListProps = Omit<FlashListProps<Paragraph>, 'data' | 'renderItem'> & {
   paragraphs: Paragraph[];
   language: string;
   highlightedIndex?: number;
@@ -30,7 +30,7 @@ export function ParagraphList({
   highlightedIndex,
   onParagraphPress,
   ...listProps
-}: Props) {
+}: ParagraphListProps) {
   const { preferences } = useReaderPreferences();
   const palette = readerThemes[preferences.theme];
 

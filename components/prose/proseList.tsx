@@ -4,7 +4,7 @@ import { splitParagraphs } from '@/lib/text/paragraphs';
 
 import { ParagraphList } from './paragraphList';
 
-type Props = {
+type ProseListProps = {
   body: string;
   /** An ISO 639-1 code, which sets the writing direction. */
   language: string;
@@ -22,7 +22,7 @@ export function ProseList({
   footer,
   topInset = 0,
   bottomInset = 0,
-}: Props) {
+}: ProseListProps) {
   const paragraphs = useMemo(() => splitParagraphs(body), [body]);
 
   return (

@@ -11,7 +11,7 @@ import { readerThemes } from '@/lib/theme/readerThemes';
 
 import { ProseColumn } from './proseColumn';
 
-type Props = {
+type ProseParagraphProps = {
   paragraph: Paragraph;
   language: string;
   preferences: ReaderPreferences;
@@ -30,7 +30,7 @@ export const ProseParagraph = memo(function ProseParagraph({
   language,
   preferences,
   isHighlighted,
-}: Props) {
+}: ProseParagraphProps) {
   const spans = useMemo(() => parseSpans(paragraph.source), [paragraph.source]);
   const palette = readerThemes[preferences.theme];
   const textStyle = getProseTextStyle(preferences);

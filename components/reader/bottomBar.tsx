@@ -18,14 +18,14 @@ import type { ReaderActions } from './readerActions';
 import { ReaderBar } from './readerBar';
 import { ReaderText } from './readerText';
 
-type Props = {
+type BottomBarProps = {
   context: ChapterContext;
   percent: number;
   actions: ReaderActions;
   onSeek: (percent: number) => void;
 };
 
-export function BottomBar({ context, percent, actions, onSeek }: Props) {
+export function BottomBar({ context, percent, actions, onSeek }: BottomBarProps) {
   const { chapter, previousChapter, nextChapter } = context;
   const palette = useReaderPalette();
 

@@ -23,7 +23,7 @@ function configureSwipe(gesture: PanGesture) {
     .withTestId('chapter-drawer-swipe');
 }
 
-type Props = {
+type ChapterDrawerProps = {
   context: ChapterContext;
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
@@ -32,28 +32,34 @@ type Props = {
 };
 
 /** Opens from the right edge, because the left edge is the system's back gesture. */
-export function ChapterDrawer({ context, isOpen, onOpenChange, onSelectChapter, children }: Props) {
+export function ChapterDrawer({
+  context,
+  isOpen,
+  onOpenChange,
+  onSelectChapter,
+  children,
+}: ChapterDrawerProps) {
   const palette = useReaderPalette();
   const { width } = useWindowDimensions();
   const [isMoving, setIsMoving] = useState(false);
 
-  function closeDrawer() {
+  function handleClose() {
     setIsMoving(true);
     onOpenChange(false);
   }
 
   function selectChapter(chapterId: string) {
-    closeDrawer();
+    handleClose();
     onSelectChapter(chapterId);
   }
 
-  useBackHandler(isOpen, closeDrawer);
+  useBackHandler(isOpen, handleClose);
 
   return (
     <Drawer
       open={isOpen}
       onOpen={() => onOpenChange(true)}
-      onClose={closeDrawer}
+      onClose={handleClose}
       onGestureStart={() => setIsMoving(true)}
       onTransitionEnd={() => setIsMoving(false)}
       drawerPosition="right"
@@ -67,7 +73,7 @@ export function ChapterDrawer({ context, isOpen, onOpenChange, onSelectChapter, 
       // Mounting the list on each opening starts it at the current chapter.
       renderDrawerContent={() =>
         (isOpen || isMoving) && (
-          <ChapterList context={context} onSelectChapter={selectChapter} onClose={closeDrawer} />
+          <ChapterList context={context} onSelectChapter={selectChapter} onClose={handleClose} />
         )
       }
     >

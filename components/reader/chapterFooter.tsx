@@ -14,9 +14,9 @@ import { WorkEnding } from './workEnding';
 
 const BOTTOM_BAR_CLEARANCE = 124;
 
-type Props = { context: ChapterContext; onOpenChapter: (chapterId: string) => void };
+type ChapterFooterProps = { context: ChapterContext; onOpenChapter: (chapterId: string) => void };
 
-export function ChapterFooter({ context, onOpenChapter }: Props) {
+export function ChapterFooter({ context, onOpenChapter }: ChapterFooterProps) {
   const { work, nextChapter, chapterNumber } = context;
   const palette = useReaderPalette();
   const insets = useSafeAreaInsets();

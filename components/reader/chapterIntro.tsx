@@ -12,13 +12,13 @@ import { formatChapterPosition } from '@/lib/reader/readerLabels';
 import { ReaderText } from './readerText';
 import { TOP_BAR_HEIGHT } from './topBar';
 
-type Props = {
+type ChapterIntroProps = {
   context: ChapterContext;
   /** A link can make any chapter the first one that this reader sees. */
   isFirstVisit: boolean;
 };
 
-export function ChapterIntro({ context, isFirstVisit }: Props) {
+export function ChapterIntro({ context, isFirstVisit }: ChapterIntroProps) {
   const { work, previousChapter, displayTitle } = context;
   const palette = useReaderPalette();
   const showsWarnings = work.warnings.length > 0 && (!previousChapter || isFirstVisit);

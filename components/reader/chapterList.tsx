@@ -16,13 +16,13 @@ import { ReaderText } from './readerText';
 
 const ROWS_ABOVE_CURRENT_CHAPTER = 2;
 
-type Props = {
+type ChapterListProps = {
   context: ChapterContext;
   onSelectChapter: (chapterId: string) => void;
   onClose: () => void;
 };
 
-export function ChapterList({ context, onSelectChapter, onClose }: Props) {
+export function ChapterList({ context, onSelectChapter, onClose }: ChapterListProps) {
   const { work, chapter: currentChapter, chapterNumber } = context;
   const palette = useReaderPalette();
   const insets = useSafeAreaInsets();

@@ -9,7 +9,7 @@ import { formatChapterTitle, formatReadingTime } from '@/lib/format/reading';
 
 import { ReaderText } from './readerText';
 
-type Props = {
+type ChapterListRowProps = {
   chapter: ChapterSummary;
   chapterNumber: number;
   isCurrent: boolean;
@@ -25,7 +25,7 @@ export function ChapterListRow({
   isRead,
   isDownloaded,
   onSelect,
-}: Props) {
+}: ChapterListRowProps) {
   const palette = useReaderPalette();
   const title = formatChapterTitle(chapter.title, chapterNumber);
   const isMarkedRead = isRead && !isCurrent;

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect } from 'react';
 
 import { StateView } from '@/components/ui/stateView';
 import { useChapterText } from '@/hooks/reader/useChapterText';
@@ -9,11 +10,17 @@ import { ChapterView } from './chapterView';
 import type { ReaderActions } from './readerActions';
 import { ReaderQueryView } from './readerQueryView';
 
-type Props = { context: ChapterContext; isListening: boolean; actions: ReaderActions };
+type ChapterLoaderProps = { context: ChapterContext; isListening: boolean; actions: ReaderActions };
 
-export function ChapterLoader({ context, isListening, actions }: Props) {
+export function ChapterLoader({ context, isListening, actions }: ChapterLoaderProps) {
   const query = useChapterText(context);
   useRecordOpening(context, query.data !== undefined);
+
+  // Otherwise speech would start by itself when the text arrives, perhaps hours later.
+  const hasFailed = query.data === undefined && query.error !== null && !query.isFetching;
+  useEffect(() => {
+    if (isListening && hasFailed) actions.setIsListening(false);
+  }, [isListening, hasFailed, actions]);
 
   const offlineState = (
     <StateView

@@ -19,7 +19,7 @@ import { ReaderPage } from './readerPage';
 import { StatusStrip } from './statusStrip';
 import { TopBar } from './topBar';
 
-type Props = {
+type ChapterViewProps = {
   context: ChapterContext;
   body: string;
   isListening: boolean;
@@ -27,7 +27,7 @@ type Props = {
 };
 
 /** One version of one chapter. Remount it for another `body`, which then opens at the saved position. */
-export function ChapterView({ context, body, isListening, actions }: Props) {
+export function ChapterView({ context, body, isListening, actions }: ChapterViewProps) {
   const { work, nextChapter } = context;
   const palette = useReaderPalette();
   const paragraphs = useMemo(() => splitParagraphs(body), [body]);

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useWorkReading } from '@/hooks/reading/useWorkReading';
+import { useRefetchOnMount } from '@/hooks/work/useRefetchOnMount';
 import type { WorkDetail } from '@/lib/api/schema.gen';
 import { useIsOnline } from '@/providers/connectivity';
 
@@ -11,17 +12,15 @@ import { ReaderSkeleton } from './readerSkeleton';
 /** How long the refetch can delay the cached target. */
 const REFETCH_TIMEOUT_MS = 1200;
 
-type Props = { work: WorkDetail; workQuery: UseQueryResult<WorkDetail> };
+type ContinueResolverProps = { work: WorkDetail; workQuery: UseQueryResult<WorkDetail> };
 
 /** Refetches the work first, because even a fresh cache entry can lack another device's progress. */
-export function ContinueResolver({ work, workQuery }: Props) {
-  const { isFetching, isFetchedAfterMount, refetch } = workQuery;
+export function ContinueResolver({ work, workQuery }: ContinueResolverProps) {
+  const { isFetching, isFetchedAfterMount } = workQuery;
   const chapterId = useWorkReading(work).continueChapter?.id;
   const isAwaitingServer = useIsOnline() && (isFetching || !isFetchedAfterMount);
 
-  useEffect(() => {
-    if (!isFetchedAfterMount) void refetch({ cancelRefetch: false });
-  }, [isFetchedAfterMount, refetch]);
+  useRefetchOnMount(workQuery);
 
   useEffect(() => {
     const delay = isAwaitingServer ? REFETCH_TIMEOUT_MS : 0;

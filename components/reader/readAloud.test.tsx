@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
-import { createFakeApi } from '@/test/fakeApi';
+import { createFakeApi, createProblem } from '@/test/fakeApi';
+import { pressButton } from '@/test/press';
 import { renderRoute } from '@/test/render';
 import { serveSerial } from '@/test/serials';
 
@@ -49,6 +50,25 @@ describe('Read aloud', () => {
     await finishUtterance();
 
     await waitFor(() => expect(speak).toHaveBeenLastCalledWith('Morning came.', expect.anything()));
+  });
+
+  it('stays off when a next chapter that failed to load arrives later', async () => {
+    const api = createFakeApi();
+    const serial = serveSerial(api, ['She waited.', 'Morning came.']);
+    api.on('get', '/chapters/{id}', ({ params }) => {
+      if (params.id !== serial.getChapter(1).id) throw createProblem('internal_error');
+      return serial.getChapter(1);
+    });
+    await renderRoute(serial.getChapterPath(1), { api });
+    await pressButton('Read aloud');
+    await finishUtterance();
+    await screen.findByRole('button', { name: 'Retry' });
+    api.on('get', '/chapters/{id}', serial.getChapter(2));
+
+    await pressButton('Retry');
+
+    await screen.findByText('Morning came.');
+    expect(screen.queryByText('Reading aloud')).not.toBeOnTheScreen();
   });
 
   it('ends after the last chapter', async () => {

@@ -13,9 +13,9 @@ import { SPEECH_RATES } from '@/lib/reader/preferences';
 import { ReaderBar } from './readerBar';
 import { ReaderText } from './readerText';
 
-type Props = { context: ChapterContext; percent: number; onStop: () => void };
+type ReadAloudBarProps = { context: ChapterContext; percent: number; onStop: () => void };
 
-export function ReadAloudBar({ context, percent, onStop }: Props) {
+export function ReadAloudBar({ context, percent, onStop }: ReadAloudBarProps) {
   const palette = useReaderPalette();
   const { preferences, updatePreferences } = useReaderPreferences();
   const nextRate = SPEECH_RATES.find((rate) => rate > preferences.speechRate) ?? SPEECH_RATES[0];

@@ -1,26 +1,22 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
-import { Header } from '@/components/ui/header';
-import { OfflineState, RefusedState } from '@/components/ui/queryStates';
-import { Screen } from '@/components/ui/screen';
 import type { WorkDetail } from '@/lib/api/schema.gen';
 import { findChapterContext } from '@/lib/reader/chapterContext';
-import { useIsOnline } from '@/providers/connectivity';
 
 import { ChapterDrawer } from './chapterDrawer';
 import { ChapterLoader } from './chapterLoader';
 import type { ReaderActions } from './readerActions';
 import { ReaderSettingsSheet } from './readerSettingsSheet';
-import { ReaderSkeleton } from './readerSkeleton';
+import { UnlistedChapter } from './unlistedChapter';
 
-type Props = { work: WorkDetail; chapterId: string; isWorkFetching: boolean };
+type ReaderProps = { work: WorkDetail; chapterId: string; workQuery: UseQueryResult<WorkDetail> };
 
 /** Holds what outlives a chapter: the drawer, the settings sheet and whether read aloud is on. */
-export function Reader({ work, chapterId, isWorkFetching }: Props) {
+export function Reader({ work, chapterId, workQuery }: ReaderProps) {
   const context = useMemo(() => findChapterContext(work, chapterId), [work, chapterId]);
-  const isOnline = useIsOnline();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const [isListening, setIsListening] = useState(false);
@@ -39,15 +35,7 @@ export function Reader({ work, chapterId, isWorkFetching }: Props) {
     [],
   );
 
-  if (!context) {
-    // A link can name a chapter that is newer than the cached chapter list.
-    if (isWorkFetching) return <ReaderSkeleton />;
-    return (
-      <Screen header={<Header />}>
-        {isOnline ? <RefusedState reason="not_found" /> : <OfflineState />}
-      </Screen>
-    );
-  }
+  if (!context) return <UnlistedChapter workQuery={workQuery} />;
 
   return (
     <ChapterDrawer

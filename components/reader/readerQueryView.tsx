@@ -8,14 +8,18 @@ import { useIsOnline } from '@/providers/connectivity';
 
 import { ReaderSkeleton } from './readerSkeleton';
 
-type Props<Data> = {
+type ReaderQueryViewProps<Data> = {
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
   offlineState?: ReactNode;
   children: (data: Data) => ReactNode;
 };
 
 /** Shows content and loading on the reader's page, and failures on an ordinary screen. */
-export function ReaderQueryView<Data>({ query, offlineState, children }: Props<Data>) {
+export function ReaderQueryView<Data>({
+  query,
+  offlineState,
+  children,
+}: ReaderQueryViewProps<Data>) {
   const isOnline = useIsOnline();
 
   if (!getRefusalCode(query.error)) {

@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { WorkDetail } from '@/lib/api/schema.gen';
 import { readerThemes } from '@/lib/theme/readerThemes';
 import { createFakeApi, createProblem } from '@/test/fakeApi';
+import { getLatestSocket } from '@/test/fakeSocket';
 import { pressButton } from '@/test/press';
 import { renderRoute, setOnline } from '@/test/render';
 import { buildNumberedBody, serveSerial } from '@/test/serials';
@@ -137,6 +139,15 @@ describe('Reader progress', () => {
     );
   });
 
+  it('requests the work once, however many chapters are opened', async () => {
+    const { api } = await openChapter(1);
+
+    await pressButton('Next chapter');
+
+    await waitFor(() => expect(api.getRequests('post', '/read-events')).toHaveLength(2));
+    expect(api.getRequests('get', '/works/{id}')).toHaveLength(1);
+  });
+
   it('opens Continue at the position saved on the server', async () => {
     const { api, serial } = createSerial();
     serial.saveProgress(2, 40);
@@ -163,14 +174,14 @@ describe('Reader progress', () => {
 });
 
 describe('Progress from another device', () => {
-  /** The work is refetched after its read event, which is when the newer progress arrives. */
+  /** The work is refetched when the socket connects, which is when the newer progress arrives. */
   async function openBeforeNewerProgress(chapterNumber: number, offsetPct: number) {
-    const fixture = createSerial();
-    fixture.serial.saveProgress(2, 40);
-    fixture.api.on('post', '/read-events', () =>
-      fixture.serial.saveProgress(chapterNumber, offsetPct),
-    );
-    await openChapter(2, fixture);
+    const { api, serial } = createSerial();
+    serial.saveProgress(2, 40);
+    await openChapter(2, { api, serial });
+    await waitFor(() => expect(api.getRequests('post', '/read-events')).toHaveLength(1));
+    serial.saveProgress(chapterNumber, offsetPct);
+    await act(async () => getLatestSocket().acceptConnection());
   }
 
   it('moves to a newer position in the open chapter', async () => {
@@ -232,5 +243,34 @@ describe('Reader failures', () => {
     await renderRoute(path, { api });
 
     expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
+  });
+});
+
+describe('A link to a chapter that the cached work does not list', () => {
+  async function publishAfterCaching() {
+    const { api, serial } = createSerial();
+    await renderRoute(`/work/${serial.workId}`, { api });
+    await screen.findByText('3 chapters');
+    serial.publishChapter('The tide came back.');
+    return { api, openLink: () => act(async () => router.push(serial.getChapterPath(4))) };
+  }
+
+  it('opens the chapter', async () => {
+    const { openLink } = await publishAfterCaching();
+
+    await openLink();
+
+    expect(await screen.findByText('The tide came back.')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the work fails to load', async () => {
+    const { api, openLink } = await publishAfterCaching();
+    api.on('get', '/works/{id}', () => {
+      throw createProblem('internal_error');
+    });
+
+    await openLink();
+
+    expect(await screen.findByText('That didn’t load.')).toBeOnTheScreen();
   });
 });

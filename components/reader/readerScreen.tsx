@@ -21,7 +21,7 @@ export function ReaderScreen() {
     <ReaderQueryView query={workQuery}>
       {(work) =>
         chapterId ? (
-          <Reader work={work} chapterId={chapterId} isWorkFetching={workQuery.isFetching} />
+          <Reader work={work} chapterId={chapterId} workQuery={workQuery} />
         ) : (
           <ContinueResolver work={work} workQuery={workQuery} />
         )

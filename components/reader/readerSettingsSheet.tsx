@@ -28,9 +28,13 @@ function SettingRow({ label, children }: { label: string; children: ReactNode })
   );
 }
 
-type Props = { isOpen: boolean; onClose: () => void; title?: string };
+type ReaderSettingsSheetProps = { isOpen: boolean; onClose: () => void; title?: string };
 
-export function ReaderSettingsSheet({ isOpen, onClose, title = 'Reading settings' }: Props) {
+export function ReaderSettingsSheet({
+  isOpen,
+  onClose,
+  title = 'Reading settings',
+}: ReaderSettingsSheetProps) {
   const { preferences, updatePreferences } = useReaderPreferences();
 
   return (

@@ -1,9 +1,9 @@
 import { Text, type TextProps } from '@/components/ui/text';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 
-type Props = Omit<TextProps, 'color'> & { tone?: 'text' | 'secondaryText' | 'accent' };
+type ReaderTextProps = Omit<TextProps, 'color'> & { tone?: 'text' | 'secondaryText' | 'accent' };
 
 /** Interface text in the reader's theme. */
-export function ReaderText({ tone = 'text', style, ...props }: Props) {
+export function ReaderText({ tone = 'text', style, ...props }: ReaderTextProps) {
   return <Text style={[{ color: useReaderPalette()[tone] }, style]} {...props} />;
 }

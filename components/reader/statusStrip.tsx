@@ -9,10 +9,10 @@ import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 import { ReaderText } from './readerText';
 
-type Props = { context: ChapterContext; percent: number; onPress: () => void };
+type StatusStripProps = { context: ChapterContext; percent: number; onPress: () => void };
 
 /** Replaces the hidden bars. It is also how a screen reader, which cannot tap the text, shows them. */
-export function StatusStrip({ context, percent, onPress }: Props) {
+export function StatusStrip({ context, percent, onPress }: StatusStripProps) {
   const palette = useReaderPalette();
   const insets = useSafeAreaInsets();
   const status = `${formatChapterPosition(context)} · ${formatPercent(percent)}`;

@@ -12,9 +12,9 @@ const THEME_OPTIONS: { name: ReaderThemeName; label: string }[] = [
   { name: 'dark', label: 'Dark' },
 ];
 
-type Props = { value: ReaderThemeName; onChange: (theme: ReaderThemeName) => void };
+type ThemePickerProps = { value: ReaderThemeName; onChange: (theme: ReaderThemeName) => void };
 
-export function ThemePicker({ value, onChange }: Props) {
+export function ThemePicker({ value, onChange }: ThemePickerProps) {
   return (
     <View role="radiogroup" aria-label="Theme" className="-mx-1 flex-row">
       {THEME_OPTIONS.map(({ name, label }) => (

@@ -14,9 +14,9 @@ export const TOP_BAR_HEIGHT = 56;
 
 const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
-type Props = { workTitle?: string; chapterTitle?: string; actions?: ReactNode };
+type TopBarProps = { workTitle?: string; chapterTitle?: string; actions?: ReactNode };
 
-export function TopBar({ workTitle, chapterTitle, actions }: Props) {
+export function TopBar({ workTitle, chapterTitle, actions }: TopBarProps) {
   const palette = useReaderPalette();
 
   return (

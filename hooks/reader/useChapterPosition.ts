@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { findChapterContext, type ChapterContext } from '@/lib/reader/chapterContext';
 import {
@@ -51,6 +52,7 @@ export function useChapterPosition({ context, paragraphs, onUserScroll, onOpenCh
   const { work, chapter } = context;
   const { progress: recorder } = useReading();
   const recordPosition = useProgressWriter();
+  const isMotionReduced = useReducedMotion();
   const [opening] = useState(() => getOpening(recorder, context, paragraphs));
   const [percent, setPercent] = useState(Math.round(opening.offsetPct));
 
@@ -105,7 +107,8 @@ export function useChapterPosition({ context, paragraphs, onUserScroll, onOpenCh
     },
 
     followPosition(position: ParagraphPosition) {
-      anchor.animateToPosition(position);
+      if (isMotionReduced) anchor.pinPosition(position);
+      else anchor.animateToPosition(position);
       savePosition(position);
     },
   };

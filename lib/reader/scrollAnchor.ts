@@ -1,7 +1,7 @@
 import { CHAPTER_START, type ParagraphPosition } from '@/lib/reading/position';
 
 /** The part of FlashList's handle that the anchor uses. */
-export type AnchoredList = {
+type AnchoredList = {
   getLayout(index: number): { y: number; height: number } | undefined;
   getFirstItemOffset(): number;
   getFirstVisibleIndex(): number;
@@ -10,7 +10,7 @@ export type AnchoredList = {
   scrollToOffset(options: { offset: number; animated: boolean }): void;
 };
 
-export type ScrollMetrics = { offset: number; maxOffset: number };
+type ScrollMetrics = { offset: number; maxOffset: number };
 export type ScrollListener = (position: ParagraphPosition, isAtEnd: boolean) => void;
 
 /** The layout counts as stable once the pinned offset has not changed for this long. */
@@ -139,5 +139,3 @@ export function createScrollAnchor(initialPosition: ParagraphPosition) {
     },
   };
 }
-
-export type ScrollAnchor = ReturnType<typeof createScrollAnchor>;

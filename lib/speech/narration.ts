@@ -16,7 +16,7 @@ type NarrationOptions = {
 };
 
 /** `interrupted` covers both an abort and a stop by the system, such as for a phone call. */
-export type NarrationResult = 'finished' | 'interrupted';
+type NarrationResult = 'finished' | 'interrupted';
 
 function speakUtterance(text: string, { language, rate }: NarrationOptions) {
   return new Promise<NarrationResult>((resolve, reject) => {

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { getWork, readChapter, saveWork, unpublishWork } from './support/library';
+import { publishNewChapter } from './support/reader';
 
 async function createLibrary() {
   const [author, reader] = [await backend.createUser(), await backend.createUser()];
@@ -54,21 +53,7 @@ test('Continue opens the last-read chapter of the last opened work', async ({ ap
 
 test('a new chapter is counted until the work is opened', async ({ app, page }) => {
   const { author, reader, work } = await createLibrary();
-  const params = { path: { id: randomUUID() } };
-  const { revision } = await author.api.put('/chapters/{id}', {
-    params,
-    body: {
-      workId: work.id,
-      title: 'Two',
-      body: 'More.',
-      baseRevision: 0,
-      mutationId: randomUUID(),
-    },
-  });
-  await author.api.post('/chapters/{id}/publish', {
-    params,
-    body: { revision, rightsConfirmed: true },
-  });
+  await publishNewChapter(author, work.id, { title: 'Two', body: 'More.' });
   await app.open('/library', reader);
   await page.getByRole('button', { name: 'New chapters' }).click();
 

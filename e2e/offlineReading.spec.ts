@@ -1,21 +1,16 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
+import { getWork, unpublishWork } from './support/library';
 import {
   buildChapterBody,
   createSerial,
+  downloadWork,
+  expectServerParagraph,
   expectTopParagraph,
   getChapterPath,
-  getServerProgress,
   pressReaderControl,
-  publishChapterText,
-  scrollToParagraph,
+  publishNewChapter,
+  scrollDownToLabel,
 } from './support/reader';
-
-async function downloadWork(page: Page) {
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
-  await expect(page.getByRole('button', { name: /^Downloaded/ })).toBeVisible();
-}
 
 test('an opened chapter is readable after an offline restart, and its progress syncs later', async ({
   app,
@@ -23,16 +18,14 @@ test('an opened chapter is readable after an offline restart, and its progress s
 }) => {
   const { reader, work } = await createSerial(1);
   await app.open(getChapterPath(work, 1), reader);
-  await scrollToParagraph(page, '1.5');
+  await scrollDownToLabel(page, '1.5');
   await app.goOffline();
 
   await app.restart(getChapterPath(work, 1));
-  await scrollToParagraph(page, '1.30');
+  await scrollDownToLabel(page, '1.30');
   await app.goOnline();
 
-  await expect
-    .poll(async () => (await getServerProgress(reader, work.id))?.anchorText)
-    .toMatch(/^1\.30 /);
+  await expectServerParagraph(reader, work.id, '1.30');
 });
 
 test('a chapter that is not on the device opens by itself on reconnection', async ({
@@ -60,7 +53,7 @@ test('a downloaded work is readable offline and counts as unread', async ({ app,
   await app.restart(getChapterPath(work, 5));
 
   await expectTopParagraph(page, '5.0');
-  const { viewer } = await reader.api.get('/works/{id}', { params: { path: { id: work.id } } });
+  const { viewer } = await getWork(reader, work.id);
   expect(viewer.readChapterIds).toEqual([]);
 });
 
@@ -68,14 +61,7 @@ test('a downloaded serial fetches its new chapter at the next start', async ({ a
   const { author, reader, work } = await createSerial(2);
   await app.open(`/work/${work.id}`, reader);
   await downloadWork(page);
-  const chapter = {
-    id: crypto.randomUUID(),
-    workId: work.id,
-    title: 'Part 3',
-    body: buildChapterBody(3),
-    baseRevision: 0,
-  };
-  await publishChapterText(author, chapter);
+  await publishNewChapter(author, work.id, { title: 'Part 3', body: buildChapterBody(3) });
 
   await app.restart('/settings/downloads');
 
@@ -86,7 +72,7 @@ test('the download of an unpublished work is deleted', async ({ app, page }) => 
   const { author, reader, work } = await createSerial(2);
   await app.open(`/work/${work.id}`, reader);
   await downloadWork(page);
-  await author.api.post('/works/{id}/unpublish', { params: { path: { id: work.id } } });
+  await unpublishWork(author, work.id);
 
   await app.restart('/settings/downloads');
 

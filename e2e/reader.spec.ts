@@ -6,7 +6,7 @@ import {
   getTopParagraph,
   installFakeSpeech,
   pressReaderControl,
-  scrollToParagraph,
+  scrollDownToLabel,
 } from './support/reader';
 import { signInByEmail } from './support/signIn';
 
@@ -53,7 +53,7 @@ test('read aloud starts at the top paragraph and scrolls with the speech', async
   const { reader, work } = await createSerial(1);
   const speech = await installFakeSpeech(page);
   await app.open(getChapterPath(work, 1), reader);
-  await scrollToParagraph(page, '1.10');
+  await scrollDownToLabel(page, '1.10');
 
   await pressReaderControl(page, 'Read aloud');
   await expect(page.getByTestId('spoken-paragraph')).toHaveText(/^1\.10 /);

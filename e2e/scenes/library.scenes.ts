@@ -18,6 +18,19 @@ defineScene('library-filter', async ({ app, page }) => {
   await page.getByRole('searchbox').fill('salt');
 });
 
+defineScene('library-no-matches', async ({ app, page }) => {
+  await openSampleLibrary(app);
+  await page.getByRole('button', { name: 'Filter Library' }).click();
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(page.getByText('No stories match.')).toBeVisible();
+});
+
+defineScene('library-no-new-chapters', async ({ app, page }) => {
+  await app.open('/library', await backend.createUser());
+  await page.getByRole('button', { name: 'New chapters' }).click();
+  await expect(page.getByText('No new chapters.')).toBeVisible();
+});
+
 defineScene('library-entry-menu', async ({ app, page }) => {
   await openSampleLibrary(app);
   await page.getByRole('button', { name: /, by / }).first().click({ delay: 1000 });

@@ -4,12 +4,15 @@ import type { Language } from '@/lib/api/schema.gen';
 
 import type { App } from '../support/app';
 import { backend } from '../support/backend';
+import { getWork } from '../support/library';
 import {
+  downloadWork,
   getChapterPath,
   getStatusStrip,
   installFakeSpeech,
   pressReaderControl,
   scrollText,
+  scrollToEnd,
 } from '../support/reader';
 import { defineScene } from '../support/scene';
 
@@ -29,7 +32,7 @@ async function findSampleWork({ title = SAMPLE_TITLE, language = 'en' }: ReaderO
     language === 'en'
       ? await backend.findWorkId(reader, title)
       : (await reader.api.get('/works', { params: { query: { list: 'new' } } })).items.at(-1)!.id;
-  return { reader, work: await reader.api.get('/works/{id}', { params: { path: { id } } }) };
+  return { reader, work: await getWork(reader, id) };
 }
 
 async function openReader({ app, page }: Device, options: ReaderOptions = {}) {
@@ -44,18 +47,10 @@ async function openReader({ app, page }: Device, options: ReaderOptions = {}) {
   await expect(page.getByTestId('paragraph').first()).toBeVisible();
 }
 
-async function scrollToEnd(page: Page) {
-  await expect(async () => {
-    await scrollText(page, 100_000);
-    await expect(getStatusStrip(page)).toContainText('100%', { timeout: 500 });
-  }).toPass();
-}
-
 async function openDownloads({ app, page }: Device) {
   const { reader, work } = await findSampleWork();
   await app.open(`/work/${work.id}`, reader);
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
-  await expect(page.getByRole('button', { name: /^Downloaded/ })).toBeVisible();
+  await downloadWork(page);
   await app.restart('/settings/downloads');
   await expect(page.getByText('Kept up to date')).toBeVisible();
 }
@@ -64,6 +59,12 @@ defineScene('reader-sepia', (device) => openReader(device, { chapterNumber: 3, t
 defineScene('reader-first-chapter', (device) => openReader(device));
 defineScene('reader-arabic', (device) => openReader(device, { language: 'ar', theme: 'Light' }));
 defineScene('reader-japanese', (device) => openReader(device, { language: 'ja' }));
+
+defineScene('reader-bars-hidden', async (device) => {
+  await openReader(device, { chapterNumber: 3, theme: 'Light' });
+  await scrollText(device.page, 300);
+  await expect(getStatusStrip(device.page)).toBeVisible();
+});
 
 defineScene('reader-settings', async (device) => {
   await openReader(device, { chapterNumber: 3, theme: 'Sepia' });

@@ -66,6 +66,13 @@ defineScene('work-detail-report', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Report', exact: true }).click();
 });
 
+defineScene('work-detail-downloading', async ({ app, page }) => {
+  await app.holdRequests('/works/*/chapters');
+  await openSampleWork(app);
+  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Cancel download/ })).toBeVisible();
+});
+
 defineScene('work-detail-remove-download', async ({ app, page }) => {
   await openSampleWork(app);
   await page.getByRole('button', { name: 'Download', exact: true }).click();

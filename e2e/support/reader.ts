@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { OwnWorkDetail } from '@/lib/api/schema.gen';
 
 import { backend, type TestUser } from './backend';
+import { getWork } from './library';
 
 const SENTENCES = [
   'The lighthouse had moved again, and nobody on the quay would say so.',
@@ -47,8 +48,28 @@ export async function publishChapterText(
   await api.post('/chapters/{id}/publish', { params, body: { revision, rightsConfirmed: true } });
 }
 
-export async function getServerProgress({ api }: TestUser, workId: string) {
-  return (await api.get('/works/{id}', { params: { path: { id: workId } } })).viewer.progress;
+export function publishNewChapter(
+  author: TestUser,
+  workId: string,
+  text: { title: string; body: string },
+) {
+  return publishChapterText(author, { ...text, id: crypto.randomUUID(), workId, baseRevision: 0 });
+}
+
+export async function getServerProgress(reader: TestUser, workId: string) {
+  return (await getWork(reader, workId)).viewer.progress;
+}
+
+/** Waits until the server's position for `workId` is at the paragraph `label`. */
+export function expectServerParagraph(reader: TestUser, workId: string, label: string) {
+  return expect
+    .poll(async () => (await getServerProgress(reader, workId))?.anchorText.split(' ')[0])
+    .toBe(label);
+}
+
+export async function downloadWork(page: Page) {
+  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Downloaded/ })).toBeVisible();
 }
 
 /** Returns the label of the paragraph at the top of the screen. */
@@ -72,7 +93,7 @@ export async function scrollText(page: Page, distance: number) {
 }
 
 /** Scrolls down, as a reader would, until the top line of the screen is in the paragraph `label`. */
-export async function scrollToParagraph(page: Page, label: string) {
+export async function scrollDownToLabel(page: Page, label: string) {
   const paragraph = page
     .getByTestId('paragraph')
     .filter({ hasText: new RegExp(`^${label.replace('.', '\\.')} `) });
@@ -88,6 +109,13 @@ export async function scrollToParagraph(page: Page, label: string) {
 
 export function getStatusStrip(page: Page) {
   return page.getByRole('button', { name: 'Show reading controls' });
+}
+
+export async function scrollToEnd(page: Page) {
+  await expect(async () => {
+    await scrollText(page, 100_000);
+    await expect(getStatusStrip(page)).toContainText('100%', { timeout: 500 });
+  }).toPass();
 }
 
 export async function pressReaderControl(page: Page, name: string) {

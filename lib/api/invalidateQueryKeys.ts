@@ -1,7 +1,7 @@
 import type { InvalidateOptions, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** Resolves once the active queries under each key have refetched or failed. */
-export async function invalidateQueries(
+export async function invalidateQueryKeys(
   queryClient: QueryClient,
   keys: QueryKey[],
   options?: InvalidateOptions,

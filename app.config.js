@@ -60,10 +60,11 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-apple-authentication',
-    'expo-localization',
     'expo-sqlite',
     'react-native-edge-to-edge',
     '@react-native-community/datetimepicker',
+    // The interface is English. Mirroring it on an Arabic device would also swap `textAlign`.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

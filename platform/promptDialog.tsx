@@ -1,6 +1,7 @@
 import Dialog from 'react-native-dialog';
 
 import { colors } from '@/lib/theme/colors';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 import type { PromptDialogProps } from '@/types/services';
 
 export function PromptDialog(props: PromptDialogProps) {
@@ -9,8 +10,11 @@ export function PromptDialog(props: PromptDialogProps) {
 
   return (
     <Dialog.Container visible={isOpen} onRequestClose={onClose} onBackdropPress={onClose}>
-      <Dialog.Title accessibilityRole="header">{title}</Dialog.Title>
-      <Dialog.Description>{message}</Dialog.Description>
+      {/* The dialog does not scroll, so unlimited text would push its buttons off the screen. */}
+      <Dialog.Title accessibilityRole="header" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {title}
+      </Dialog.Title>
+      <Dialog.Description maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{message}</Dialog.Description>
       <Dialog.Input
         accessibilityLabel={inputLabel}
         placeholder={inputLabel}

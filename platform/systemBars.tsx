@@ -1,7 +1,14 @@
+import { StatusBar } from 'expo-status-bar';
 import { SystemBars as EdgeToEdgeSystemBars } from 'react-native-edge-to-edge';
 
 import type { SystemBarsProps } from '@/types/services';
 
-export function SystemBars({ style, isHidden = false }: SystemBarsProps) {
-  return <EdgeToEdgeSystemBars style={style} hidden={isHidden} />;
+/** Each bar has one library, because two would overwrite each other's style. */
+export function SystemBars({ style }: SystemBarsProps) {
+  return (
+    <>
+      <StatusBar style={style} />
+      <EdgeToEdgeSystemBars style={{ navigationBar: style }} />
+    </>
+  );
 }

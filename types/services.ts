@@ -25,7 +25,7 @@ export interface SecureStore {
 }
 
 export type PickedDocument = { name: string; size: number; file: Blob };
-export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array };
+type SharedFile = { name: string; mimeType: string; bytes: Uint8Array };
 
 export interface Files {
   /** Resolves to null when the user cancels. */
@@ -60,7 +60,6 @@ export type LinearGradientProps = {
 export type SystemBarsProps = {
   /** The color of the bars' icons and text. */
   style: 'light' | 'dark';
-  isHidden?: boolean;
 };
 
 export type DateTimePickerProps = {

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import type { SystemBarsProps } from '@/types/services';
 
-export function FakeSystemBars({ style, isHidden = false }: SystemBarsProps) {
-  return <StatusBar style={style} hidden={isHidden} />;
+/** Styles the status bar only: Expo Go lacks the module that styles the navigation bar. */
+export function FakeSystemBars({ style }: SystemBarsProps) {
+  return <StatusBar style={style} />;
 }

@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
 
-// `pending` reuses the library's warning variant; OverlayHost gives it a clock icon.
+// `pending` reuses the library's warning variant; ToastHost gives it a clock icon.
 const VARIANT_BY_TONE = {
   info: 'info',
   success: 'success',
@@ -12,7 +12,7 @@ const VARIANT_BY_TONE = {
   pending: 'warning',
 } as const;
 
-export type ToastOptions = {
+type ToastOptions = {
   tone?: keyof typeof VARIANT_BY_TONE;
   action?: { label: string; onPress: () => void };
 };

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AccountEffects } from '@/components/account/accountEffects';
 import { OverlayHost } from '@/components/ui/overlayHost';
+import { useConnectivityAnnouncements } from '@/hooks/ui/useConnectivityAnnouncements';
 import { colors } from '@/lib/theme/colors';
 import { useDeviceStateTracking } from '@/providers/connectivity';
 import { LiveUpdatesProvider } from '@/providers/liveUpdatesProvider';
@@ -36,6 +37,7 @@ function AccountProviders({ children }: ProvidersProps) {
 
 export function AppProviders({ children }: ProvidersProps) {
   useDeviceStateTracking();
+  useConnectivityAnnouncements();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <KeyboardProvider>

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeApi, createProblem } from '@/test/fakeApi';
-import { renderRoute } from '@/test/render';
+import { pressButton } from '@/test/press';
+import { renderRoute, setOnline } from '@/test/render';
 import { buildUser } from '@/test/users';
 
 const googleSignIn = { isAvailable: true, signIn: async () => ({ identityToken: 'token' }) };
@@ -13,8 +15,8 @@ function createSignInApi() {
   return api;
 }
 
-async function signIn() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+function signIn() {
+  return pressButton('Continue with Google');
 }
 
 it.each([
@@ -66,4 +68,23 @@ it('explains an unknown link', async () => {
   await renderRoute('/no/such/page');
 
   expect(await screen.findByText('This page doesn’t exist.')).toBeOnTheScreen();
+});
+
+it('closes an open sheet when a link opens another screen', async () => {
+  await renderRoute('/discover');
+  await pressButton('Filters');
+  await screen.findByText('Filter stories');
+
+  act(() => router.push('/legal/terms'));
+
+  await waitFor(() => expect(screen.queryByText('Filter stories')).toBeNull());
+});
+
+it('announces a lost connection once, however many screens are mounted', async () => {
+  await renderRoute('/legal/terms');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await setOnline(false);
+
+  expect(announce.mock.calls).toEqual([['You’re offline.']]);
 });

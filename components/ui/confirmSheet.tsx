@@ -33,6 +33,8 @@ export function ConfirmSheet({
     <Sheet
       {...props}
       description={message}
+      // A sheet that closed during the request could not show its error.
+      isDismissible={!isSubmitting}
       footer={
         <>
           <FieldMessage error={error} />

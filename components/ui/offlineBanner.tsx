@@ -16,7 +16,7 @@ export function OfflineBanner() {
 
   return (
     <View className="bg-infoFill" style={{ paddingTop: insets.top }}>
-      <View aria-live="polite" className="flex-row items-center justify-center gap-2 px-5 py-1.5">
+      <View className="flex-row items-center justify-center gap-2 px-5 py-1.5">
         <Icon icon={WifiOff} size={14} color="onAccent" />
         <Text
           variant="caption"

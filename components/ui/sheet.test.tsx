@@ -6,6 +6,7 @@ import { LANGUAGE_OPTIONS } from '@/lib/labels/languages';
 import { renderWithProviders } from '@/test/render';
 
 import { Button } from './button';
+import { ConfirmSheet } from './confirmSheet';
 import { OptionSheet } from './optionSheet';
 import { Sheet } from './sheet';
 
@@ -63,6 +64,25 @@ describe('Sheet', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Open' }));
 
     expect(screen.getByText('Choose')).toBeOnTheScreen();
+  });
+});
+
+describe('ConfirmSheet', () => {
+  it('cannot be dismissed while it is submitting', async () => {
+    await renderWithProviders(
+      <ConfirmSheet
+        isOpen
+        isSubmitting
+        title="Publish?"
+        confirmLabel="Publish"
+        onClose={jest.fn()}
+        onConfirm={jest.fn()}
+      />,
+    );
+
+    await screen.findByText('Publish?');
+
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });
 });
 

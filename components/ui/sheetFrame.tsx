@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
+import { useBlurHandler } from '@/hooks/ui/useBlurHandler';
 import { useDelayedUnmount } from '@/hooks/ui/useDelayedUnmount';
 import { colors } from '@/lib/theme/colors';
 
@@ -43,6 +44,9 @@ export function SheetFrame({ children, ...props }: SheetFrameProps) {
   // The portal host renders open sheets as an array, so each needs a key of its own.
   const sheetKey = useId();
   const isMounted = useDelayedUnmount(props.isOpen, ANIMATION.duration);
+
+  // A link or a toast's action can open another screen, which the sheet would otherwise cover.
+  useBlurHandler(props.isOpen && props.isDismissible !== false, props.onClose);
 
   // Runs before the portal mounts the content, so a field in the sheet can still take focus.
   useEffect(() => {

@@ -16,7 +16,7 @@ import { Icon } from './icon';
 // Clears the tab bar, a footer button or the editor's toolbar.
 const BOTTOM_BAR_CLEARANCE = 80;
 const MAX_WIDTH = 480;
-const MIN_SIDE_MARGIN = 16;
+const MIN_MARGIN = 16;
 
 const icons = {
   info: <Icon icon={Info} size={19} color="background" />,
@@ -25,17 +25,18 @@ const icons = {
   error: <Icon icon={CircleAlert} size={19} color="accentFill" />,
 };
 
-/** Draws the toasts that `showToast` requests. */
-export function ToastHost() {
+/** Draws the toasts that `showToast` requests. `isAtTop` keeps them off an open sheet's buttons. */
+export function ToastHost({ isAtTop }: { isAtTop: boolean }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE;
 
   return (
     <Toaster
-      position="bottom-center"
+      position={isAtTop ? 'top-center' : 'bottom-center'}
       theme="light"
-      offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE}
+      offset={isAtTop ? insets.top + MIN_MARGIN : bottomOffset}
       visibleToasts={2}
       swipeToDismissDirection="left"
       icons={icons}
@@ -44,7 +45,7 @@ export function ToastHost() {
           backgroundColor: colors.textPrimary,
           borderRadius: radii.field,
           paddingVertical: 14,
-          marginHorizontal: Math.max(MIN_SIDE_MARGIN, (width - MAX_WIDTH) / 2),
+          marginHorizontal: Math.max(MIN_MARGIN, (width - MAX_WIDTH) / 2),
         },
         toastContentStyle: { alignItems: 'center', gap: 12 },
         textContainerStyle: { flexDirection: 'row', alignItems: 'center' },

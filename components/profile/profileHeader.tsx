@@ -18,10 +18,10 @@ export function ProfileHeader({ author, children }: ProfileHeaderProps) {
     <View className="gap-3 px-5">
       <View className="items-center">
         <Avatar name={author.displayName} seed={author.handle} size={AVATAR_SIZE} />
-        <Text variant="heading" className="mt-3 text-center">
+        <Text variant="heading" className="mt-3 max-w-full text-center">
           {author.displayName}
         </Text>
-        <Text color="textSecondary" className="text-center">
+        <Text color="textSecondary" className="max-w-full text-center">
           @{author.handle}
         </Text>
         {author.bio !== '' && (

@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { colors, withOpacity } from '@/lib/theme/colors';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
-export type BadgeTone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
+type BadgeTone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
 
 export type BadgeProps = { label: string; tone?: BadgeTone; icon?: LucideIcon };
 
@@ -20,7 +21,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
         style={{ backgroundColor: withOpacity(colors[color], 0.15) }}
       >
         {icon && <Icon icon={icon} size={13} color={color} />}
-        <Text variant="micro" weight="semibold" color={color} className="shrink">
+        <Text
+          variant="micro"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

@@ -25,7 +25,7 @@ export type ButtonProps = {
   size?: 'large' | 'small';
   icon?: LucideIcon;
   isIconFilled?: boolean;
-  /** Artwork in place of `icon`, such as a provider's logo. */
+  /** Artwork instead of `icon`, such as a provider's logo. */
   leading?: ReactNode;
   /** Shows progress and ignores presses. */
   isLoading?: boolean;

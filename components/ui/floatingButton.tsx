@@ -21,7 +21,7 @@ export function FloatingButton(props: FloatingButtonProps) {
     <View
       className="absolute rounded-button bg-background"
       style={{
-        right: MARGIN,
+        right: insets.right + MARGIN,
         bottom: insets.bottom + MARGIN,
         boxShadow: `0 6px 20px ${withOpacity(colors.shadow, 0.55)}`,
       }}

@@ -37,11 +37,15 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <View className="flex-1 items-start">
-        <Text variant="bodyLarge" color={isDestructive ? 'danger' : 'textPrimary'}>
+        <Text
+          variant="bodyLarge"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          className="max-w-full"
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textTertiary" numberOfLines={2}>
+          <Text variant="caption" color="textTertiary">
             {subtitle}
           </Text>
         ) : null}

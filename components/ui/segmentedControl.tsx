@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { cn } from '@/lib/cn';
 import type { Option } from '@/lib/labels/option';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -48,7 +49,8 @@ export function SegmentedControl<Value extends string | number>({
               <Text
                 weight={isSelected ? 'semibold' : 'regular'}
                 color={isSelected ? 'onAccent' : 'textSecondary'}
-                className="text-center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                className="max-w-full text-center"
                 style={option.fontFamily ? { fontFamily: option.fontFamily } : undefined}
               >
                 {option.label}

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { BLOCKABLE_AUTHOR, serveContentFilters } from '@/test/contentFilters';
 import { createFakeApi } from '@/test/fakeApi';
 import { pressButton } from '@/test/press';
-import { renderWithProviders, type RenderOptions } from '@/test/render';
+import { renderWithProviders, setOnline, type RenderOptions } from '@/test/render';
 import { buildUser } from '@/test/users';
 import { buildWorkSummary } from '@/test/works';
 
@@ -78,6 +79,16 @@ describe('OwnProfileScreen', () => {
     await pressButton('Start writing');
 
     expect(app.getPathname()).toBe('/write');
+  });
+
+  it('shows no refresh indicator after a pull while offline', async () => {
+    await renderWithProviders(<OwnProfileScreen />, { api: createApi() });
+    await screen.findByRole('button', { name: /^The Salt Cartographer/ });
+    await setOnline(false);
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
   });
 
   it('keeps the details and Settings available offline', async () => {

@@ -1,16 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, RefreshControl } from 'react-native';
 
 import { useHeaderScroll } from '@/hooks/ui/useHeaderScroll';
 import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
 import { colors } from '@/lib/theme/colors';
 import { SCREEN_PADDING } from '@/lib/theme/metrics';
+import { useIsOnline } from '@/providers/connectivity';
 
 import { FLOATING_BUTTON_CLEARANCE } from './floatingButton';
 
 export type ScreenListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
-  ref?: Ref<FlashListRef<Item>>;
   hasFloatingButton?: boolean;
   onLoadMore?: () => void;
   isLoadingMore?: boolean;
@@ -29,10 +30,13 @@ export function ScreenList<Item>({
   ListFooterComponent,
   ...props
 }: ScreenListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
   const insets = useScreenInsets();
+  const isOnline = useIsOnline();
   const handleScroll = useHeaderScroll(onScroll);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const bottomClearance = hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : SCREEN_PADDING;
+  useScrollToTop(listRef);
 
   function refreshList() {
     setIsRefreshing(true);
@@ -41,6 +45,7 @@ export function ScreenList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default would keep rows that arrive at the top, such as a new work, out of view.
@@ -55,7 +60,8 @@ export function ScreenList<Item>({
       refreshControl={
         onRefresh && (
           <RefreshControl
-            refreshing={isRefreshing}
+            // Offline, a refetch is paused, and settles only after the connection returns.
+            refreshing={isRefreshing && isOnline}
             onRefresh={refreshList}
             tintColor={colors.accent}
             colors={[colors.accent]}

@@ -41,17 +41,19 @@ export function DiscoverScreen() {
     />
   );
 
-  return (
-    <Screen
-      isWide
-      header={<Header variant="large" title="Discover" actions={isOnline && filterButton} />}
-    >
+  const header = (
+    <Header variant="large" title="Discover" actions={isOnline && filterButton}>
       {isOnline && (
         <>
           <CategoryChips value={category} onChange={setCategory} />
           <UnderlineTabs options={LIST_OPTIONS} value={list} onChange={setList} className="mt-1" />
         </>
       )}
+    </Header>
+  );
+
+  return (
+    <Screen isWide header={header}>
       {/* The key starts each list at the top. */}
       <WorkList
         key={JSON.stringify(params)}

@@ -8,20 +8,21 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/iconButton';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
 import { SectionHeader } from '@/components/ui/sectionHeader';
-import { StateView } from '@/components/ui/stateView';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
+
+import { SearchState } from './searchState';
 
 export function RecentSearchList({ onSelect }: { onSelect: (text: string) => void }) {
   const { searches, removeSearch, clearSearches } = useRecentSearches();
 
   if (searches.length === 0) {
     return (
-      <StateView
+      <SearchState
         icon={Search}
         title="Find your next story."
-        message="Search by title, by author or by what it’s about."
+        message="Search by title, author or summary."
       />
     );
   }

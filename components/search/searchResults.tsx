@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { getPagedListProps } from '@/components/ui/pagedListProps';
 import { QueryView } from '@/components/ui/queryView';
 import { ScreenList } from '@/components/ui/screenList';
-import { StateView } from '@/components/ui/stateView';
 import { WorkRow } from '@/components/work/workRow';
 import { WorkRowsSkeleton } from '@/components/work/workSkeletons';
 import { useSearchResults, type SearchParams } from '@/hooks/search/useSearchResults';
 
 import { AuthorRow, AuthorRowsSkeleton } from './authorRow';
+import { SearchState } from './searchState';
 
 type SearchResultsProps = { params: SearchParams; onClearCategory: () => void };
 
@@ -43,7 +43,7 @@ function NoResults({ params, onClearCategory }: SearchResultsProps) {
     ? { label: 'Search all categories', onPress: onClearCategory }
     : { label: 'Add a reading language', onPress: () => router.push('/settings/languages') };
   return (
-    <StateView
+    <SearchState
       icon={SearchX}
       title={params.type === 'works' ? 'No stories found.' : 'No authors found.'}
       message={`Nothing in your reading languages matches “${params.q}”.`}

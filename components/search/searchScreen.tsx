@@ -1,16 +1,15 @@
-import { useNavigation } from 'expo-router';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { CategoryChips } from '@/components/discovery/categoryChips';
 import { OfflineState } from '@/components/ui/queryStates';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/searchField';
-import { StateView } from '@/components/ui/stateView';
 import { UnderlineTabs } from '@/components/ui/underlineTabs';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useSearchInput } from '@/hooks/search/useSearchInput';
+import { useBlurHandler } from '@/hooks/ui/useBlurHandler';
 import type { Category, SearchType } from '@/lib/api/schema.gen';
 import { createOptions } from '@/lib/labels/option';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/lib/search/query';
@@ -18,6 +17,7 @@ import { useIsOnline } from '@/providers/connectivity';
 
 import { RecentSearchList } from './recentSearchList';
 import { SearchResults } from './searchResults';
+import { SearchState } from './searchState';
 
 const TYPE_OPTIONS = createOptions<SearchType>({ works: 'Works', authors: 'Authors' });
 const LENGTH_MESSAGES = {
@@ -27,18 +27,14 @@ const LENGTH_MESSAGES = {
 
 export function SearchScreen() {
   const isOnline = useIsOnline();
-  const navigation = useNavigation();
   const { input, query, changeInput, submitInput } = useSearchInput();
   const { addSearch } = useRecentSearches();
   const [type, setType] = useState<SearchType>('works');
   const [category, setCategory] = useState<Category>();
 
-  // Half-typed text is not worth keeping, so a search is recorded when it is submitted, or when the
-  // user leaves the screen, as they do by opening a result.
-  useEffect(() => {
-    if (query.status !== 'valid') return;
-    return navigation.addListener('blur', () => addSearch(query.text));
-  }, [navigation, query, addSearch]);
+  // A search is recorded on submit and on blur, which opening a result causes, so that partial
+  // queries are not stored.
+  useBlurHandler(query.status === 'valid', () => addSearch(query.text));
 
   function submitSearch(text: string) {
     const submittedQuery = submitInput(text);
@@ -50,7 +46,7 @@ export function SearchScreen() {
     if (!isOnline) return <OfflineState />;
     if (query.status === 'empty') return <RecentSearchList onSelect={submitSearch} />;
     if (query.status !== 'valid') {
-      return <StateView icon={TextCursorInput} {...LENGTH_MESSAGES[query.status]} />;
+      return <SearchState icon={TextCursorInput} {...LENGTH_MESSAGES[query.status]} />;
     }
     const params = { q: query.text, type, category };
     // The key starts each set of results at the top.

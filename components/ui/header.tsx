@@ -25,6 +25,8 @@ type HeaderProps = {
   actions?: ReactNode;
   /** For a screen whose content starts with the same title. */
   showsTitleOnScroll?: boolean;
+  /** Fixed controls under the title, such as tabs. They share the header's background. */
+  children?: ReactNode;
 };
 
 export function Header({
@@ -33,6 +35,7 @@ export function Header({
   onBack = goBack,
   actions,
   showsTitleOnScroll = false,
+  children,
 }: HeaderProps) {
   const insets = useScreenInsets();
   const isScrolled = useContext(IsScrolledContext);
@@ -63,6 +66,7 @@ export function Header({
           </View>
           <View className="flex-row items-center">{actions}</View>
         </View>
+        {children}
       </ContentColumn>
     </View>
   );

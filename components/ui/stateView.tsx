@@ -7,7 +7,7 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
-type StateViewProps = {
+export type StateViewProps = {
   icon: LucideIcon;
   title: string;
   message?: string;

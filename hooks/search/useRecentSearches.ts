@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { addRecentSearch } from '@/lib/search/recentSearches';
 import { useSync } from '@/providers/syncProvider';
@@ -31,10 +30,7 @@ export function useRecentSearches() {
 
   return {
     searches,
-    addSearch: useCallback(
-      (text: string) => updateSearches((stored) => addRecentSearch(stored, text)),
-      [updateSearches],
-    ),
+    addSearch: (text: string) => updateSearches((stored) => addRecentSearch(stored, text)),
     removeSearch: (text: string) =>
       updateSearches((stored) => stored.filter((search) => search !== text)),
     clearSearches: () => updateSearches(() => []),

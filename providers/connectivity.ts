@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 /** Feeds the device's network and foreground state to React Query, where the app reads them. */
 export function useDeviceStateTracking() {
   useEffect(() => {
-    // NetInfo's reachability check polls a Google address, and a failed request tells as much.
+    // NetInfo's reachability check polls a Google address, and a failed request gives the same result.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     onlineManager.setEventListener((setOnline) =>
       NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),

@@ -4,7 +4,7 @@ const WORDS_PER_MINUTE = 240;
 const MINUTES_PER_HOUR = 60;
 
 /** Whole minutes needed to read `wordCount` words; at least 1. */
-export function getReadingMinutes(wordCount: number): number {
+function getReadingMinutes(wordCount: number): number {
   return Math.max(1, Math.round(wordCount / WORDS_PER_MINUTE));
 }
 

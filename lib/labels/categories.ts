@@ -59,5 +59,3 @@ export const CATEGORY_OPTIONS = createOptions(CATEGORY_LABELS).map((option) => (
   ...option,
   icon: CATEGORY_ICONS[option.value],
 }));
-
-export const CATEGORIES = CATEGORY_OPTIONS.map(({ value }) => value);

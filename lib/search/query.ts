@@ -3,7 +3,7 @@ import { countCodePoints, removeInvalidCharacters } from '@/lib/text/unicode';
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
 
-export type SearchQuery = { text: string; status: 'empty' | 'too_short' | 'too_long' | 'valid' };
+type SearchQuery = { text: string; status: 'empty' | 'too_short' | 'too_long' | 'valid' };
 
 export function parseSearchQuery(input: string): SearchQuery {
   const text = removeInvalidCharacters(input).trim().replace(/\s+/g, ' ');

@@ -111,9 +111,14 @@ export function getStatusStrip(page: Page) {
   return page.getByRole('button', { name: 'Show reading controls' });
 }
 
+/** The list grows as it measures its rows, so the end counts only if it is still there next time. */
 export async function scrollToEnd(page: Page) {
   await expect(async () => {
+    const remainingDistance = await page
+      .getByTestId('prose')
+      .evaluate((list) => list.scrollHeight - list.clientHeight - list.scrollTop);
     await scrollText(page, 100_000);
+    expect(remainingDistance).toBeLessThan(2);
     await expect(getStatusStrip(page)).toContainText('100%', { timeout: 500 });
   }).toPass();
 }

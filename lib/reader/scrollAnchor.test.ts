@@ -64,6 +64,14 @@ describe('createScrollAnchor', () => {
     expect(list.onScroll).toHaveBeenCalledWith(expect.anything(), true);
   });
 
+  it('reports the end while only the space below the footer is left to scroll', () => {
+    const list = openList({ index: 45, fraction: 0 });
+
+    list.emitScroll(list.getMaxOffset() - 124);
+
+    expect(list.onScroll).toHaveBeenCalledWith(expect.anything(), true);
+  });
+
   it('keeps the paragraph through four rotations that reset the scroll offset', () => {
     const list = openList({ index: 45, fraction: 0.5 });
 

@@ -17,7 +17,8 @@ export type ScrollListener = (position: ParagraphPosition, isAtEnd: boolean) => 
 export const LAYOUT_SETTLE_MS = 300;
 const SETTLE_STEP_COUNT = 3;
 const PIXEL_TOLERANCE = 2;
-const END_THRESHOLD = 80;
+/** This far from the end of the scroll, the footer's button is in view below the last line. */
+const END_THRESHOLD = 160;
 
 function getScrollOffset(list: AnchoredList, { index, fraction }: ParagraphPosition) {
   const layout = list.getLayout(index);

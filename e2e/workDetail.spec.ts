@@ -50,3 +50,18 @@ test('Back from a linked work leads into the app', async ({ app, page }) => {
     'true',
   );
 });
+
+test('a summary loses its More button on a screen wide enough for all of it', async ({
+  app,
+  page,
+}) => {
+  const summary = 'The lamps were lit on time, and the towers were gone by morning. '.repeat(4);
+  const work = await backend.createWork(await backend.createUser(), { summary });
+  await app.open(`/work/${work.id}`, await backend.createUser());
+  const moreButton = page.getByRole('button', { name: 'More', exact: true });
+  await expect(moreButton).toBeVisible();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(moreButton).toBeHidden();
+});

@@ -8,6 +8,8 @@ import { ProseColumn } from './proseColumn';
 
 const TITLE_SIZE_INCREMENT = 9;
 const TITLE_LINE_SPACING = 1.3;
+/** Any larger, and ordinary words break in the middle on a phone. */
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 export function ChapterHeading({ title, caption }: { title: string; caption?: string }) {
   const { preferences } = useReaderPreferences();
@@ -31,6 +33,7 @@ export function ChapterHeading({ title, caption }: { title: string; caption?: st
       )}
       <Text
         role="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         className="text-center"
         style={{
           fontFamily: fonts[preferences.typeface].semibold,

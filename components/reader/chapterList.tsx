@@ -10,6 +10,7 @@ import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import { useWorkReading } from '@/hooks/reading/useWorkReading';
 import type { ChapterContext } from '@/lib/reader/chapterContext';
 import { formatChapterPosition } from '@/lib/reader/readerLabels';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 import { ChapterListRow } from './chapterListRow';
 import { ReaderText } from './readerText';
@@ -42,7 +43,11 @@ export function ChapterList({ context, onSelectChapter, onClose }: ChapterListPr
       <View style={{ paddingTop: insets.top, backgroundColor: palette.bars }}>
         <View className="flex-row items-center py-3 pl-5 pr-2">
           <View className="flex-1 items-start">
-            <ReaderText variant="heading" numberOfLines={2}>
+            <ReaderText
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {work.title}
             </ReaderText>
             <ReaderText variant="caption" tone="secondaryText">

@@ -49,7 +49,7 @@ export function ChapterListRow({
         <ReaderText
           weight={isCurrent ? 'semibold' : 'regular'}
           tone={isMarkedRead ? 'secondaryText' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
           className="max-w-full"
         >
           {title}

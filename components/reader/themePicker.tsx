@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
 import { fonts } from '@/lib/theme/fonts';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 import { readerThemes, type ReaderThemeName } from '@/lib/theme/readerThemes';
 
 const THEME_OPTIONS: { name: ReaderThemeName; label: string }[] = [
@@ -32,7 +33,10 @@ export function ThemePicker({ value, onChange }: ThemePickerProps) {
             className="min-h-12 items-center justify-center rounded-field"
             style={{ backgroundColor: readerThemes[name].page }}
           >
-            <Text style={{ fontFamily: fonts.serif.regular, color: readerThemes[name].text }}>
+            <Text
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={{ fontFamily: fonts.serif.regular, color: readerThemes[name].text }}
+            >
               {label}
             </Text>
           </View>

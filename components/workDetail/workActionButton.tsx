@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 type WorkActionButtonProps = {
   icon: LucideIcon;
@@ -30,7 +31,14 @@ export function WorkActionButton({
       className="flex-1 items-center gap-1.5 py-2"
     >
       <Icon icon={icon} color={color} isFilled={isIconFilled} />
-      <Text variant="caption" color={color} className="text-center">
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="max-w-full text-center"
+      >
         {label}
       </Text>
     </Touchable>

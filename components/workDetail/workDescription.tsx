@@ -15,9 +15,13 @@ import { textVariants } from '@/lib/theme/typography';
 const COLLAPSED_LINE_COUNT = 4;
 
 export function WorkDescription({ work }: { work: WorkDetail }) {
+  const { width, fontScale } = useWindowDimensions();
+  // A new key measures the summary again, which may now fit without a More button.
+  const layoutKey = [width, fontScale, work.summary].join();
+
   return (
     <View className="gap-2">
-      {work.summary !== '' && <Summary key={work.summary} work={work} />}
+      {work.summary !== '' && <Summary key={layoutKey} work={work} />}
       <ChipRow wraps>
         <Chip label={CATEGORY_LABELS[work.category]} icon={CATEGORY_ICONS[work.category]} />
         <Chip

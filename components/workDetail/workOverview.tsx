@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Languages from 'lucide-react-native/icons/languages';
 import Star from 'lucide-react-native/icons/star';
 import User from 'lucide-react-native/icons/user';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Cover } from '@/components/cover/cover';
 import { Icon } from '@/components/ui/icon';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import type { WorkDetail } from '@/lib/api/schema.gen';
+import { cn } from '@/lib/cn';
 import { formatAverageRating, formatCount } from '@/lib/format/numbers';
 import { formatReadingTime } from '@/lib/format/reading';
 import { getLanguageName } from '@/lib/labels/languages';
@@ -19,6 +20,8 @@ import { openAuthor } from '@/lib/navigation';
 import { countCodePoints } from '@/lib/text/unicode';
 
 const LONG_TITLE_LENGTH = 48;
+/** Larger text needs a phone's whole width, so it goes below the cover. */
+const MAX_FONT_SCALE_BESIDE_COVER = 1.4;
 
 export function useOverviewCoverWidth(): number {
   return useIsTablet() ? 168 : 122;
@@ -26,15 +29,23 @@ export function useOverviewCoverWidth(): number {
 
 export function WorkOverview({ work }: { work: WorkDetail }) {
   const coverWidth = useOverviewCoverWidth();
-  const largeTitleVariant = useIsTablet() ? 'title' : 'heading';
+  const isTablet = useIsTablet();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = !isTablet && fontScale > MAX_FONT_SCALE_BESIDE_COVER;
+  const largeTitleVariant = isTablet ? 'title' : 'heading';
   const isTitleLong = countCodePoints(work.title) > LONG_TITLE_LENGTH;
   const { displayName, handle } = work.author;
 
   return (
-    <View className="flex-row gap-5">
+    <View className={cn('gap-5', !isStacked && 'flex-row')}>
       <Cover work={work} authorName={displayName} width={coverWidth} />
-      <View className="flex-1 items-start justify-center gap-1.5">
-        <Text role="heading" variant={isTitleLong ? 'cardTitle' : largeTitleVariant}>
+      <View className={cn('items-start justify-center gap-1.5', !isStacked && 'flex-1')}>
+        <Text
+          role="heading"
+          variant={isTitleLong ? 'cardTitle' : largeTitleVariant}
+          maxFontSizeMultiplier={isStacked ? undefined : MAX_FONT_SCALE_BESIDE_COVER}
+          className="max-w-full"
+        >
           {work.title}
         </Text>
         <Touchable

@@ -52,8 +52,8 @@ export function LibraryScreen() {
     />
   );
 
-  return (
-    <Screen header={<Header variant="large" title="Library" actions={filterButton} />}>
+  const header = (
+    <Header variant="large" title="Library" actions={filterButton}>
       {query !== null && (
         <SearchField
           label="Filter by title or author"
@@ -74,6 +74,11 @@ export function LibraryScreen() {
           />
         ))}
       </ChipRow>
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
       <QueryView
         query={library}
         offlineState={offlineState}

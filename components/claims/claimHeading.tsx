@@ -1,7 +1,11 @@
 import { Badge } from '@/components/ui/badge';
 import type { Claim } from '@/lib/api/schema.gen';
-import { CLAIM_KIND_LABELS, CLAIM_STATE_LABELS, getClaimSubjectName } from '@/lib/claims/labels';
-import { formatShortDate } from '@/lib/format/dates';
+import {
+  CLAIM_KIND_LABELS,
+  CLAIM_STATE_LABELS,
+  describeFirstPublication,
+  getClaimSubjectName,
+} from '@/lib/claims/labels';
 
 import { SubjectRow } from './subjectRow';
 
@@ -9,8 +13,7 @@ function listDetails({ kind, work, author, viewerRole }: Claim) {
   const authorName = work ? author?.displayName : author && `@${author.handle}`;
   if (viewerRole === 'author') return [CLAIM_KIND_LABELS[kind]];
   if (viewerRole === 'claimant') return [authorName, CLAIM_KIND_LABELS[kind]];
-  const publishedAt = work?.firstPublishedAt;
-  return [authorName, publishedAt && `First published ${formatShortDate(publishedAt)}`];
+  return [authorName, work && describeFirstPublication(work)];
 }
 
 export function ClaimHeading({ claim }: { claim: Claim }) {

@@ -26,14 +26,9 @@ function explainState(claim: Claim): string {
   return hasExpired ? `${explanation} The 30 days to appeal have passed.` : explanation;
 }
 
-function AppealFooter({ deadline, onPress }: { deadline: string; onPress: () => void }) {
+function AppealDeadline({ deadline }: { deadline: string }) {
   return (
-    <>
-      <Text variant="caption" color="textSecondary" className="text-center">
-        {`${formatDaysLeft(deadline)} · until ${formatLongDate(deadline)}`}
-      </Text>
-      <Button label="Appeal" onPress={onPress} />
-    </>
+    <Text weight="semibold">{`${formatDaysLeft(deadline)} to appeal, until ${formatLongDate(deadline)}.`}</Text>
   );
 }
 
@@ -41,7 +36,7 @@ export function ClaimScreen({ claimId }: { claimId: string }) {
   const query = useOwnClaim(claimId);
   const [isAppealing, setIsAppealing] = useState(false);
   const footer = query.data && canAppeal(query.data) && (
-    <AppealFooter deadline={query.data.appealDeadline} onPress={() => setIsAppealing(true)} />
+    <Button label="Appeal" onPress={() => setIsAppealing(true)} />
   );
 
   return (
@@ -52,6 +47,7 @@ export function ClaimScreen({ claimId }: { claimId: string }) {
             <Card className="gap-3 p-3.5">
               <ClaimHeading claim={claim} />
               <Text color="textSecondary">{explainState(claim)}</Text>
+              {canAppeal(claim) && <AppealDeadline deadline={claim.appealDeadline} />}
             </Card>
             <ClaimDetails claim={claim} />
           </ScreenScrollView>

@@ -146,6 +146,12 @@ describe('Appeal', () => {
     await waitFor(() => expect(getPathname()).toBe('/claims'));
   });
 
+  it('names the days left on the claim’s page', async () => {
+    await renderClaims(`/claims/${takedown.id}`, takedown);
+
+    expect(await screen.findByText(/^26 days left to appeal, until/)).toBeOnTheScreen();
+  });
+
   it('is not offered once the deadline has passed', async () => {
     const claim = { ...takedown, appealDeadline: new Date(Date.now() - 1000).toISOString() };
 

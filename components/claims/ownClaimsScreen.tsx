@@ -74,13 +74,17 @@ function OwnClaimList({ claimRole }: { claimRole: ClaimRole }) {
 }
 
 export function OwnClaimsScreen({ claimRole }: { claimRole: ClaimRole }) {
-  return (
-    <Screen header={<Header title="My Claims" />}>
+  const header = (
+    <Header title="My Claims">
       <UnderlineTabs
         options={ROLE_OPTIONS}
         value={claimRole}
         onChange={(role) => router.setParams({ role })}
       />
+    </Header>
+  );
+  return (
+    <Screen header={header}>
       <OwnClaimList key={claimRole} claimRole={claimRole} />
     </Screen>
   );

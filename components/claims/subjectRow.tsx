@@ -34,17 +34,21 @@ export function SubjectRow({ title, details, work, author, trailing }: SubjectRo
   return (
     <View className="flex-row items-center gap-3">
       <SubjectPicture work={work} author={author} />
-      <View className="flex-1 items-start">
+      <View className="flex-1">
         <Text variant="cardTitle" numberOfLines={2}>
           {title}
         </Text>
-        {details.filter(Boolean).map((detail, index) => (
-          <Text key={index} variant="caption" color="textTertiary" numberOfLines={1}>
-            {detail}
-          </Text>
-        ))}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <View className="max-w-full items-start">
+            {details.filter(Boolean).map((detail, index) => (
+              <Text key={index} variant="caption" color="textTertiary" numberOfLines={2}>
+                {detail}
+              </Text>
+            ))}
+          </View>
+          {trailing}
+        </View>
       </View>
-      <View className="max-w-[35%]">{trailing}</View>
     </View>
   );
 }

@@ -27,7 +27,7 @@ function RefusedReportActions({ claimId }: { claimId: string }) {
         className="flex-1"
       />
       <Button
-        label="Edit and resend"
+        label="Edit"
         size="small"
         onPress={() => router.push(`/report?refusedId=${claimId}`)}
         className="flex-1"
@@ -52,8 +52,8 @@ export function UnsentReportHeading({ report }: { report: UnsentReport }) {
   const { subjectName, refusalMessage } = report;
   return (
     <View className="gap-1">
-      <View className="flex-row items-center gap-3">
-        <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text variant="cardTitle" numberOfLines={2} className="max-w-full">
           {subjectName}
         </Text>
         {refusalMessage ? (

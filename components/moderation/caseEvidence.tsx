@@ -3,8 +3,6 @@ import BookX from 'lucide-react-native/icons/book-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { ClaimCard } from '@/components/claims/claimCard';
-import { SubjectRow } from '@/components/claims/subjectRow';
-import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/listRow';
 import { ListSkeleton } from '@/components/ui/listSkeleton';
 import { getPagedListProps } from '@/components/ui/pagedListProps';
@@ -19,6 +17,8 @@ import { formatShortDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
 import { formatChapterTitle } from '@/lib/format/reading';
 import { openWork } from '@/lib/navigation';
+
+import { AuthorWorkCard } from './authorWorkCard';
 
 const listStyle = { paddingTop: 12 };
 const getId = ({ id }: { id: string }) => id;
@@ -68,16 +68,12 @@ export function CaseAuthorWorks({ moderationCase: { claim, authorWorks } }: Evid
       keyExtractor={getId}
       contentContainerStyle={listStyle}
       renderItem={({ item }) => (
-        <Card onPress={() => openWork(item.id)} className="mx-5 mb-3 p-3.5">
-          <SubjectRow
-            title={item.title}
-            details={[
-              item.firstPublishedAt && `First published ${formatShortDate(item.firstPublishedAt)}`,
-            ]}
-            work={item}
-            author={claim.author}
-          />
-        </Card>
+        <AuthorWorkCard
+          work={item}
+          author={claim.author}
+          onPress={() => openWork(item.id)}
+          className="mx-5"
+        />
       )}
     />
   );

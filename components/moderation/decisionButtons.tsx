@@ -19,7 +19,10 @@ export function DecisionButtons({ actions, size, onSelect, children }: DecisionB
         <Button
           key={action}
           label={DECISION_LABELS[action].button}
-          variant={DECISION_LABELS[action].isPrimary ? 'primary' : 'secondary'}
+          // Reinstate alone is a correction, and replaces the Take down button that was just pressed.
+          variant={
+            DECISION_LABELS[action].isPrimary && actions.length > 1 ? 'primary' : 'secondary'
+          }
           size={size}
           onPress={() => onSelect(action)}
           className="flex-1"

@@ -209,7 +209,7 @@ describe('Case page', () => {
     const work = { id: 'work-2', title: 'Buy Now', coverKey: null, firstPublishedAt: null };
     const api = await renderCase(buildCase(buildAuthorReport(), { authorWorks: [work] }));
     await pressButton('Take down');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Buy Now' }));
+    await pressButton(/Buy Now/);
 
     await confirmDecision('take_down', 'An advert.');
 

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -28,6 +29,12 @@ const EMPTY_TITLES: Record<QueueTab, string> = {
   all: 'Nothing to review.',
   claims: 'No open claims.',
   appeals: 'No appeals.',
+};
+
+const OFFLINE_STATE = {
+  icon: CloudOff,
+  title: "You're offline.",
+  message: 'Connect to review claims and appeals.',
 };
 
 function createTabOptions(counts: QueueCounts | undefined) {
@@ -69,10 +76,20 @@ export function QueueScreen() {
     );
   }
 
-  return (
-    <Screen header={<Header title="Review queue" />}>
+  const header = (
+    <Header title="Review queue">
       <UnderlineTabs options={createTabOptions(counts)} value={tab} onChange={setTab} />
-      <QueryView query={query} skeleton={<ClaimCardsSkeleton />} requiresConnection>
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <QueryView
+        query={query}
+        skeleton={<ClaimCardsSkeleton />}
+        requiresConnection
+        offlineState={<StateView {...OFFLINE_STATE} />}
+      >
         {(data) => renderClaims(flattenPages(data))}
       </QueryView>
       <DecisionSheet form={decisionForm} />

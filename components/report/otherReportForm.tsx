@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import type { z } from 'zod';
 
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chipRow';
@@ -24,7 +25,7 @@ const PRIVACY_NOTES = {
 
 export function OtherReportForm({ title, subject, heading, refusedClaim }: ReportFormProps) {
   const filing = useFileReport(subject, refusedClaim?.id);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm<z.infer<typeof otherReportSchema>>({
     resolver: zodResolver(otherReportSchema),
     defaultValues: {
       kind: REASONS.find((kind) => kind === refusedClaim?.kind),

@@ -199,7 +199,7 @@ describe('A refused report', () => {
   it('is replaced by its edited copy', async () => {
     const { api } = await sendRefusedReport();
     api.on('post', '/claims', buildClaim('open'));
-    await pressButton('Edit and resend');
+    await pressButton('Edit');
     fireEvent.changeText(await screen.findByLabelText('Original source'), 'example.org/v2');
     confirmStatements();
 

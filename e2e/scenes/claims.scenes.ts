@@ -50,6 +50,7 @@ async function openRefusedReport(app: App) {
   const claim = await fileClaim(reader, workId);
   await app.goOnline();
   await expect(app.page.getByText('Not sent', { exact: true })).toBeVisible();
+  await expect(app.page.getByText('Your report wasn’t sent.')).toBeHidden();
   // Leaves the queue as the moderation scenes expect it.
   await decideClaim(claim.id, 'dismiss');
 }
@@ -117,7 +118,7 @@ defineScene('claims-discard', async ({ app, page }) => {
 
 defineScene('report-edit', async ({ app, page }) => {
   await openRefusedReport(app);
-  await page.getByRole('button', { name: 'Edit and resend' }).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'Edit report' })).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
-import type { Claim, ClaimKind, ClaimRole, ClaimState } from '@/lib/api/schema.gen';
+import type { Claim, ClaimKind, ClaimRole, ClaimState, ClaimWork } from '@/lib/api/schema.gen';
+import { formatShortDate } from '@/lib/format/dates';
 import { getWorkTitle } from '@/lib/labels/work';
 
 export const CLAIM_KIND_LABELS: Record<ClaimKind, string> = {
@@ -50,4 +51,8 @@ export function getClaimSubjectName({ work, workId, kind, author }: Claim): stri
   if (workId) return 'Not available for your age';
   if (kind === 'copyright') return 'Deleted work';
   return author?.displayName ?? 'Deleted account';
+}
+
+export function describeFirstPublication({ firstPublishedAt }: ClaimWork): string | null {
+  return firstPublishedAt && `First published ${formatShortDate(firstPublishedAt)}`;
 }

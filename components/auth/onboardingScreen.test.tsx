@@ -75,6 +75,15 @@ it('shows the birth date back before sending it', async () => {
   expect(api.getRequests('post', '/me')).toEqual([]);
 });
 
+it('opens the terms from the sheet that accepts them', async () => {
+  await renderOnboarding();
+  await fillInForm();
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Terms' }));
+
+  expect(await screen.findByRole('heading', { name: 'Who can use Talewick' })).toBeOnTheScreen();
+});
+
 it('creates the profile and opens Discover', async () => {
   const { api, getPathname } = await renderOnboarding();
   api.on('post', '/me', buildUser());

@@ -31,11 +31,11 @@ function describeBirthDate(birthDate: string): string {
 
 function TermsNotice() {
   return (
-    <View className="mt-auto items-center">
+    <View className="items-center pt-1">
       <Text variant="caption" color="textTertiary" className="text-center">
-        By tapping Start reading, you accept our
+        By continuing, you accept our
       </Text>
-      <View className="-mb-5 -mt-2 flex-row flex-wrap justify-center gap-x-2">
+      <View className="-mt-1 flex-row flex-wrap justify-center gap-x-2">
         <LegalLink document="terms" label="Terms" />
         <LegalLink document="content-rules" label="Content rules" />
         <LegalLink document="privacy" label="Privacy policy" />
@@ -81,7 +81,6 @@ export function OnboardingScreen() {
           <NameFields />
           <LanguagesField />
         </FormProvider>
-        <TermsNotice />
       </ScreenScrollView>
       <ConfirmSheet
         isOpen={profileToConfirm !== null}
@@ -92,7 +91,9 @@ export function OnboardingScreen() {
         cancelLabel="Change date"
         isSubmitting={onboarding.isPending}
         onConfirm={() => profileToConfirm && onboarding.mutate(profileToConfirm)}
-      />
+      >
+        <TermsNotice />
+      </ConfirmSheet>
     </Screen>
   );
 }

@@ -72,11 +72,13 @@ export function WelcomeScreen() {
           <Text variant="caption" color="textTertiary">
             {`For ages ${MINIMUM_AGE} and up.`}
           </Text>
-          <LegalLink document="terms" label="Terms" />
-          <Text variant="caption" color="textTertiary" aria-hidden>
-            ·
-          </Text>
-          <LegalLink document="privacy" label="Privacy" />
+          <View className="flex-row items-center">
+            <LegalLink document="terms" label="Terms" />
+            <Text variant="caption" color="textTertiary" aria-hidden>
+              ·
+            </Text>
+            <LegalLink document="privacy" label="Privacy" />
+          </View>
         </View>
       </View>
     </ScrollView>

@@ -12,12 +12,12 @@ import { ReadsCard } from './readsCard';
 
 function TotalCard({ label, value }: { label: string; value: string }) {
   return (
-    <Card className="grow basis-0 pr-2">
-      <View accessible aria-label={`${label}: ${value}`} role="group">
+    <Card className="grow pr-2">
+      <View accessible aria-label={`${label}: ${value}`} role="group" className="min-w-[68px]">
         <Text variant="caption" color="textTertiary">
           {label}
         </Text>
-        <Text variant="heading" role={undefined} numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="heading" role={undefined}>
           {value}
         </Text>
       </View>
@@ -29,7 +29,7 @@ export function AnalyticsReport({ report }: { report: Analytics }) {
   return (
     <View className="gap-3">
       <ReadsCard report={report} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <TotalCard label="Saves" value={formatNumber(report.saveCount)} />
         <TotalCard
           label="Average"

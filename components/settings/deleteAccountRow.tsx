@@ -10,10 +10,9 @@ import { useServices } from '@/providers/servicesProvider';
 import { useCurrentUser } from '@/providers/sessionProvider';
 
 const CONFIRMATION_WORD = 'DELETE';
-const WARNING =
-  'Your profile, stories, drafts, Library and ratings will be deleted for good. This can’t be undone.';
+const WARNING = 'Your profile, stories, drafts, Library and ratings will be deleted for good.';
 const SUBSCRIPTION_REMINDER =
-  'This doesn’t cancel Talewick Pro. Cancel it in your app store’s subscription settings, or you’ll keep being billed.';
+  'This doesn’t cancel Talewick Pro. Cancel it in your app store to stop the billing.';
 
 export function DeleteAccountRow() {
   const { PromptDialog } = useServices();

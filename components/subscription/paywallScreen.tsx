@@ -6,6 +6,8 @@ import { Logo } from '@/components/ui/logo';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screenScrollView';
 import { Text } from '@/components/ui/text';
+import { useIsTablet } from '@/hooks/ui/useIsTablet';
+import { cn } from '@/lib/cn';
 import { formatLongDate } from '@/lib/format/dates';
 import { useCurrentUser } from '@/providers/sessionProvider';
 
@@ -15,9 +17,15 @@ import { ProBenefits } from './proBenefits';
 
 export function PaywallScreen() {
   const { proUntil } = useCurrentUser();
+  const isTablet = useIsTablet();
   return (
     <Screen header={<Header variant="close" />} backdrop={<PaywallGlow />}>
-      <ScreenScrollView contentClassName="w-full max-w-md gap-8 self-center px-5">
+      <ScreenScrollView
+        contentClassName={cn(
+          'w-full max-w-md gap-8 self-center px-5',
+          isTablet && 'justify-center',
+        )}
+      >
         <View className="items-center gap-2">
           <Logo size={60} />
           <Text variant="title" className="text-center">
@@ -30,7 +38,7 @@ export function PaywallScreen() {
           </Text>
         </View>
         <ProBenefits />
-        <View className="mt-auto">
+        <View className={cn(!isTablet && 'mt-auto')}>
           <PlanOffer />
           <View className="flex-row flex-wrap items-center justify-center">
             <Text variant="caption" color="textTertiary">

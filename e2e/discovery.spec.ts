@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createUniqueWord } from './support/backend';
 import { getWorkButton, typeSearch } from './support/discovery';
 import { expect, test } from './support/fixtures';
+import { installTimerSuspension } from './support/longTimers';
 
 // Tests share a database, so each one that reads a list uses a language that no other test does.
 
@@ -61,6 +62,31 @@ test('Discover loads the next page and keeps its position on return', async ({
   await expect(oldestCard).toBeInViewport();
 });
 
+test('a second press on the Discover tab scrolls to the top', async ({ app, page, backend }) => {
+  const author = await backend.createUser();
+  for (let index = 0; index < 7; index++) await backend.createWork(author, { language: 'cs' });
+  const newestWork = await backend.createWork(author, { language: 'cs' });
+  await app.open('/discover', await backend.createUser({ readingLanguages: ['cs'] }));
+  const firstCard = getWorkButton(page, newestWork.title);
+  await firstCard.hover();
+  await page.mouse.wheel(0, 600);
+  await expect(firstCard).not.toBeInViewport();
+
+  await openTab(page, 'Discover');
+
+  await expect(firstCard).toBeInViewport();
+});
+
+test('the last tab is reachable on a phone in landscape', async ({ app, page, backend }) => {
+  await page.setViewportSize({ width: 800, height: 320 });
+  await app.open('/discover', await backend.createUser());
+
+  await page.getByRole('tab', { name: 'Discover' }).hover();
+  await page.mouse.wheel(0, 200);
+
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeInViewport({ ratio: 1 });
+});
+
 test('the filter sheet narrows Discover to complete works', async ({ app, page, backend }) => {
   const author = await backend.createUser();
   const complete = await backend.createWork(author, { language: 'pl', completion: 'complete' });
@@ -74,6 +100,18 @@ test('the filter sheet narrows Discover to complete works', async ({ app, page, 
 
   await expect(getWorkButton(page, complete.title)).toBeVisible();
   await expect(getWorkButton(page, ongoing.title)).toHaveCount(0);
+});
+
+test('a sheet opens and closes under reduced motion', async ({ app, page, backend }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open('/discover', await backend.createUser());
+  const confirmButton = page.getByRole('button', { name: 'Show stories' });
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await expect(confirmButton).toBeInViewport({ ratio: 1 });
+  await confirmButton.click();
+
+  await expect(page.getByText('Filter stories')).toHaveCount(0);
 });
 
 test('a search with a typo finds the work and is kept as recent', async ({
@@ -134,4 +172,19 @@ test('a blocked author leaves Search until unblocked in Settings', async ({
   await app.open('/search');
   await typeSearch(page, displayName);
   await expect(getWorkButton(page, work.title)).toBeVisible();
+});
+
+test('a toast moves above a sheet that opens under it', async ({ app, page, backend }) => {
+  const author = await backend.createUser();
+  const suspendLongTimers = await installTimerSuspension(page);
+  await app.open(`/author/${author.user.handle}`, await backend.createUser());
+  await suspendLongTimers();
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Block author' }).click();
+  const toast = page.getByText('Fern Hollow is blocked.');
+  await expect(toast).toBeVisible();
+
+  await page.getByRole('button', { name: 'More options' }).click();
+
+  await expect.poll(async () => (await toast.boundingBox())?.y).toBeLessThan(100);
 });

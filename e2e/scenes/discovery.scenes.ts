@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { WorkSummary } from '@/lib/api/schema.gen';
+
 import type { App } from '../support/app';
-import { backend } from '../support/backend';
+import { backend, isUniqueWord } from '../support/backend';
 import { getWorkButton, typeSearch } from '../support/discovery';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scene';
@@ -10,6 +12,24 @@ const LONG_NAME = 'Wilhelmina Featherstonehaugh of the Outer Hebrides';
 
 async function openAsReader(app: App, path: string) {
   await app.open(path, await backend.signIn('reader@talewick.test'));
+}
+
+/** The seeded works, without those that other scenes have published above them. */
+async function listSampleWorks(): Promise<WorkSummary[]> {
+  const { api } = await backend.signIn('reader@talewick.test');
+  const works: WorkSummary[] = [];
+  let page: string | undefined;
+  do {
+    const { items, nextPage } = await api.get('/works', { params: { query: { page } } });
+    works.push(...items.filter(({ author }) => !isUniqueWord(author.handle)));
+    page = nextPage ?? undefined;
+  } while (page);
+  return works;
+}
+
+async function openSampleList(app: App) {
+  await app.stubResponse('/works', { items: await listSampleWorks(), nextPage: null });
+  await openAsReader(app, '/discover');
 }
 
 async function openSearch(app: App, text: string) {
@@ -66,12 +86,12 @@ for (const { name, path, apiPath, searchText } of SCREENS) {
 }
 
 defineScene('discover', async ({ app, page }) => {
-  await openAsReader(app, '/discover');
+  await openSampleList(app);
   await expectWorks(page);
 });
 
 defineScene('discover-scrolled', async ({ app, page }) => {
-  await openAsReader(app, '/discover');
+  await openSampleList(app);
   await getWorkButton(page, '').first().hover();
   await page.mouse.wheel(0, 900);
 });
@@ -87,6 +107,28 @@ defineScene('discover-empty', async ({ app, page }) => {
   await app.stubResponse('/works', { items: [], nextPage: null });
   await openAsReader(app, '/discover');
   await expectText(page, 'No stories here yet.');
+});
+
+defineScene('discover-filtered-empty', async ({ app, page }) => {
+  await app.stubResponse('/works', { items: [], nextPage: null });
+  await openAsReader(app, '/discover');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: 'Complete' }).click();
+  await page.getByRole('button', { name: 'Show stories' }).click();
+  await expectText(page, 'No stories match.');
+});
+
+defineScene('discover-next-page-error', async ({ app, page }) => {
+  const items = await listSampleWorks();
+  // The stub matches only the first page's URL, and the server refuses the token of the second.
+  await app.stubResponse('/works?list=new', { items: items.slice(0, 2), nextPage: 'invalid' });
+  await openAsReader(app, '/discover');
+  await expectText(page, 'Couldn’t load more.');
+});
+
+defineScene('search-too-short', async ({ app, page }) => {
+  await openSearch(app, 's');
+  await expectText(page, 'Keep typing.');
 });
 
 defineScene('search-start', async ({ app, page }) => {
@@ -137,6 +179,15 @@ defineScene('author-blocked', async ({ app, page }) => {
   await expectText(page, 'Unblock');
 });
 
+defineScene('author-blocked-toast', async ({ app, page }) => {
+  const author = await backend.createUser({ displayName: LONG_NAME });
+  await backend.createWork(author, { language: 'ro' });
+  await app.open(`/author/${author.user.handle}`, await backend.createUser());
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Block author' }).click();
+  await expectText(page, 'Undo');
+});
+
 defineScene('author-not-found', async ({ app, page }) => {
   await openAsReader(app, '/author/unknown_handle');
   await expectText(page, 'No longer available.');
@@ -157,4 +208,21 @@ defineScene('hidden-content', async ({ app, page }) => {
   await reader.api.patch('/me/content-filters', { body: { hiddenWarnings: ['self_harm'] } });
   await app.open('/settings/hidden-content', reader);
   await expectText(page, LONG_NAME);
+});
+
+defineScene('hidden-content-empty', async ({ app, page }) => {
+  await app.open('/settings/hidden-content', await backend.createUser({ age: 17 }));
+  await expectText(page, 'You haven’t blocked anyone.');
+});
+
+defineScene('unknown-link', async ({ app, page }) => {
+  await openAsReader(app, '/no/such/page');
+  await expectText(page, 'This page doesn’t exist.');
+});
+
+defineScene('render-error', async ({ app, page }) => {
+  await app.stubResponse('/works', { items: [{ id: 'malformed' }], nextPage: null });
+  await app.open('/search', await backend.createUser());
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
 });

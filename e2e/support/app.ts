@@ -21,7 +21,7 @@ function prepareBrowser({ apiUrl, offlineKey }: { apiUrl: string; offlineKey: st
 
 /**
  * Runs in the page. To reach a button in a sheet that is still rising, Playwright scrolls the
- * sheet's clipping views, which no finger can do.
+ * sheet's clipping views, which touch input cannot do.
  */
 function keepClippingViewsUnscrolled() {
   function resetScroll({ target }: Event) {

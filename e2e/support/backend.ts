@@ -25,6 +25,10 @@ export function createUniqueWord(): string {
   return `x${randomBytes(4).toString('hex')}`;
 }
 
+export function isUniqueWord(text: string): boolean {
+  return /^x[0-9a-f]{8}$/.test(text);
+}
+
 export function createEmail(): string {
   return `${createUniqueWord()}@talewick.test`;
 }

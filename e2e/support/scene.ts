@@ -7,6 +7,7 @@ import type { App } from './app';
 import type { backend } from './backend';
 import { ROOT_DIRECTORY } from './environment';
 import { expect, test } from './fixtures';
+import { installTimerSuspension } from './longTimers';
 import { scaleText } from './textScale';
 
 type SceneFixtures = {
@@ -39,8 +40,23 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
+/** Runs in the page. A resize moves an open sheet, for longer than usual on a busy machine. */
+async function waitUntilSheetIsStill() {
+  const readPositions = () =>
+    Array.from(document.querySelectorAll('[role="dialog"] [role]'))
+      .map((element) => element.getBoundingClientRect().top)
+      .join();
+
+  let previousPositions;
+  while (previousPositions !== readPositions()) {
+    previousPositions = readPositions();
+    for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+  }
+}
+
 async function saveScreenshot(page: Page, variant: string, name: string) {
   await page.waitForTimeout(TRANSITION_SETTLE_MS);
+  await page.evaluate(waitUntilSheetIsStill);
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`) });
 }
 
@@ -50,7 +66,9 @@ async function saveScreenshot(page: Page, variant: string, name: string) {
  */
 export function defineScene(name: string, arrange: (fixtures: SceneFixtures) => Promise<void>) {
   test(name, async ({ app, page, backend, openDevice }) => {
+    const suspendLongTimers = await installTimerSuspension(page);
     await arrange({ app, page, backend, openDevice });
+    await suspendLongTimers();
     await saveScreenshot(page, 'phone', name);
     const violations = await findAccessibilityViolations(page);
 

@@ -22,12 +22,12 @@ function scaleTextElements(fontScale: number) {
 
   function hasText(element: HTMLElement): boolean {
     if (element.matches('input, textarea')) return true;
-    const hasOwnText = [...element.childNodes].some((node) => node instanceof Text);
+    const hasOwnText = Array.from(element.childNodes).some((node) => node instanceof Text);
     return hasOwnText || element.querySelector(':scope > span') !== null;
   }
 
   // Nested text inherits its size, so every size is read before any is written.
-  const measurements = [...document.body.querySelectorAll<HTMLElement>('*')]
+  const measurements = Array.from(document.body.querySelectorAll<HTMLElement>('*'))
     .filter(hasText)
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);

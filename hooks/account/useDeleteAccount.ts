@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/lib/api/errors';
 import { showRefusalToast } from '@/lib/api/errorToast';
+import { hasErrorCode } from '@/lib/api/errors';
 import { useSessionActions } from '@/providers/sessionProvider';
 
 export function useDeleteAccount() {

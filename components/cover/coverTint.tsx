@@ -9,13 +9,12 @@ import { useServices } from '@/providers/servicesProvider';
 
 import type { CoverWork } from './cover';
 
-// Low enough that secondary text keeps its contrast on the brightest palette or a white image.
+// The opacities are low enough that secondary text, where it starts in the fade, keeps its contrast
+// on the brightest palette or a white image.
 const PALETTE_OPACITY = 0.6;
-const IMAGE_OPACITY = 0.28;
-
 const FADES = {
-  down: { end: { x: 0, y: 1 }, finalOpacity: 1 },
-  right: { end: { x: 1, y: 0 }, finalOpacity: 0.6 },
+  down: { end: { x: 0, y: 1 }, finalOpacity: 1, imageOpacity: 0.4 },
+  right: { end: { x: 1, y: 0 }, finalOpacity: 0.6, imageOpacity: 0.28 },
 };
 
 type CoverTintProps = { work: CoverWork; fade: keyof typeof FADES };
@@ -25,7 +24,7 @@ export function CoverTint({ work, fade }: CoverTintProps) {
   const { LinearGradient } = useServices();
   const design = useCoverDesign(work.id);
   const source = useCoverSource(work.coverKey, 'list');
-  const { end, finalOpacity } = FADES[fade];
+  const { end, finalOpacity, imageOpacity } = FADES[fade];
   const tintColor = design && withOpacity(getTintColor(getCoverPalette(design)), PALETTE_OPACITY);
 
   return (
@@ -33,9 +32,11 @@ export function CoverTint({ work, fade }: CoverTintProps) {
       {source ? (
         <Image
           source={source}
+          // Cropping to a wide area would leave only the colours of the cover's middle.
+          contentFit="fill"
           blurRadius={40}
           accessibilityLabel=""
-          style={[StyleSheet.absoluteFill, { opacity: IMAGE_OPACITY }]}
+          style={[StyleSheet.absoluteFill, { opacity: imageOpacity }]}
         />
       ) : (
         <View className="absolute inset-0" style={{ backgroundColor: tintColor }} />

@@ -51,6 +51,7 @@ export function ToastHost({ isAtTop }: { isAtTop: boolean }) {
         textContainerStyle: { flexDirection: 'row', alignItems: 'center' },
         titleStyle: {
           flex: 1,
+          minWidth: 0,
           color: colors.background,
           fontFamily: fonts.sans.regular,
           fontWeight: 'normal',

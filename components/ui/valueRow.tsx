@@ -24,10 +24,10 @@ export function ValueRow({ label, value, error, onPress, disabled }: ValueRowPro
         onPress={() => onPress()}
         className="min-h-[46px] flex-row items-center gap-1.5 py-2 pl-3.5 pr-3"
       >
-        <Text color={error ? 'danger' : 'textSecondary'}>{label}</Text>
-        <Text numberOfLines={2} className="flex-1 pl-3 text-right">
-          {value}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap gap-x-4">
+          <Text color={error ? 'danger' : 'textSecondary'}>{label}</Text>
+          <Text className="max-w-full grow text-right">{value}</Text>
+        </View>
         <Icon icon={ChevronRight} size={16} color="textTertiary" />
       </Touchable>
       {error ? (

@@ -100,7 +100,7 @@ export function DraftEditor({ work, chapter, isInTrash, session }: DraftEditorPr
           />
         </View>
         {isPreviewing && (
-          <View className="absolute inset-0" style={{ backgroundColor: palette.page }}>
+          <View className="absolute inset-0">
             <ChapterPreview
               text={previewText}
               chapterNumber={chapterNumber}

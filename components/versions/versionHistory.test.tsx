@@ -51,6 +51,16 @@ describe('Version history', () => {
     expect(await screen.findByText('The river went out.')).toBeOnTheScreen();
   });
 
+  it('previews a version on the page colour of the reader’s theme', async () => {
+    await openVersion();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Preview' }));
+
+    expect(await screen.findByTestId('chapter-preview')).toHaveStyle({
+      backgroundColor: '#121212',
+    });
+  });
+
   it('stores the current text as a version, then restores into the open editor', async () => {
     const { api, app, editorPath } = await openVersion();
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { ChapterPreview } from '@/components/editor/chapterPreview';
 import { Header } from '@/components/ui/header';
@@ -59,7 +58,11 @@ export function VersionScreen({ workId, chapterId, versionId }: VersionScreenPro
 
   return (
     <Screen
-      header={<Header title={query.data ? formatVersionTime(query.data) : 'Version'} />}
+      header={
+        <Header title={query.data ? formatVersionTime(query.data) : 'Version'}>
+          {query.data && <UnderlineTabs options={TAB_OPTIONS} value={tab} onChange={setTab} />}
+        </Header>
+      }
       isFooterRaised
       footer={
         query.data &&
@@ -78,12 +81,7 @@ export function VersionScreen({ workId, chapterId, versionId }: VersionScreenPro
         skeleton={<ListSkeleton />}
         offlineState={<NeedsConnectionState message="This version isn’t on this device." />}
       >
-        {(version) => (
-          <>
-            <UnderlineTabs options={TAB_OPTIONS} value={tab} onChange={setTab} />
-            <View className="flex-1">{renderTab(version)}</View>
-          </>
-        )}
+        {renderTab}
       </QueryView>
     </Screen>
   );

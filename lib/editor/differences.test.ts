@@ -32,6 +32,12 @@ describe('diffPassage', () => {
     ]);
   });
 
+  it('marks a replaced phrase as one change', () => {
+    const segments = diffPassage({ oldText: 'a red door fell', newText: 'a blue gate fell' });
+
+    expect(segments.map(({ text }) => text)).toEqual(['a ', 'red door', 'blue gate', ' fell']);
+  });
+
   it('marks single ideographs', () => {
     const segments = diffPassage({ oldText: '雨停了', newText: '雪停了' });
 

@@ -48,6 +48,27 @@ export function findDifferingPassages(oldText: string, newText: string): Passage
   return passages;
 }
 
+/** Merges changes that only a space separates, so that a replaced phrase reads as one. */
+function mergeAdjacentChanges(segments: Segment[]): Segment[] {
+  const merged: Segment[] = [];
+  let change: { removed: Segment; added: Segment } | null = null;
+  for (const [index, segment] of segments.entries()) {
+    const isInnerSpace = segment.text === ' ' && change !== null && index < segments.length - 1;
+    if (segment.kind === 'unchanged' && !isInnerSpace) {
+      change = null;
+      merged.push(segment);
+      continue;
+    }
+    if (!change) {
+      change = { removed: { kind: 'removed', text: '' }, added: { kind: 'added', text: '' } };
+      merged.push(change.removed, change.added);
+    }
+    if (segment.kind !== 'added') change.removed.text += segment.text;
+    if (segment.kind !== 'removed') change.added.text += segment.text;
+  }
+  return merged;
+}
+
 function diffWords({ oldText, newText }: Passage): Segment[] | undefined {
   if (oldText.length + newText.length > MAX_WORD_DIFF_LENGTH) return undefined;
   const changes = diffArrays(
@@ -57,10 +78,12 @@ function diffWords({ oldText, newText }: Passage): Segment[] | undefined {
       maxEditLength: MAX_WORD_EDIT_COUNT,
     },
   );
-  return changes?.map(({ added, removed, value }) => {
+  if (!changes) return undefined;
+  const segments = changes.map(({ added, removed, value }): Segment => {
     const changedKind = added ? 'added' : 'removed';
     return { kind: added || removed ? changedKind : 'unchanged', text: value.join('') };
   });
+  return mergeAdjacentChanges(segments);
 }
 
 /** Marks everything between the common prefix and the common suffix as one change. */
@@ -101,12 +124,7 @@ export function diffPassage(passage: Passage): Segment[] {
   });
 }
 
-/** Returns the segments of one of the two texts, with changes that only a space divides joined. */
+/** Returns the segments of one of the two texts. */
 export function selectSide(segments: Segment[], changedKind: 'removed' | 'added'): Segment[] {
-  const visible = segments.filter(({ kind }) => kind === 'unchanged' || kind === changedKind);
-  return visible.map((segment, index) => {
-    const isBetweenChanges =
-      visible[index - 1]?.kind === changedKind && visible[index + 1]?.kind === changedKind;
-    return isBetweenChanges && segment.text === ' ' ? { kind: changedKind, text: ' ' } : segment;
-  });
+  return segments.filter(({ kind }) => kind === 'unchanged' || kind === changedKind);
 }

@@ -3,5 +3,5 @@ import { View } from 'react-native';
 
 /** Badge colours are made for the dark background, and lose contrast on a light or sepia page. */
 export function BadgeBacking({ children }: { children: ReactNode }) {
-  return <View className="shrink rounded-md bg-background">{children}</View>;
+  return <View className="rounded-md bg-background">{children}</View>;
 }

@@ -56,7 +56,13 @@ export function ChapterEditorScreen({ workId, chapterId }: { workId: string; cha
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: 'row' }}>
-      {hasSidebar && <ChapterSidebar work={localWork.work} selectedChapterId={chapterId} />}
+      {hasSidebar && (
+        <ChapterSidebar
+          work={localWork.work}
+          isLoading={localWork.status === 'loading'}
+          selectedChapterId={chapterId}
+        />
+      )}
       <View className="flex-1">{renderEditor()}</View>
     </KeyboardAvoidingView>
   );

@@ -5,6 +5,7 @@ import { useDraftState } from '@/hooks/authoring/useDraftSession';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import type { DraftSession } from '@/lib/sync/draftSessions';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 type ChapterSummaryRowProps = {
   session: DraftSession;
@@ -21,14 +22,18 @@ export function ChapterSummaryRow({
 }: ChapterSummaryRowProps) {
   const palette = useReaderPalette();
   const wordCount = useDraftState(session, (state) => state.wordCount);
-  const captionStyle = { color: palette.secondaryText };
+  const captionProps = {
+    variant: 'caption',
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    style: { color: palette.secondaryText },
+  } as const;
 
   return (
     <ProseColumn className="flex-row items-center gap-2.5">
-      <Text variant="caption" className="flex-1" style={captionStyle}>
+      <Text {...captionProps} className="flex-1">
         {`Chapter ${formatNumber(chapterNumber)} · ${formatCount(wordCount, 'word')}`}
       </Text>
-      <Text variant="caption" aria-hidden className="shrink" style={captionStyle}>
+      <Text {...captionProps} aria-hidden>
         Publish chapter
       </Text>
       <Switch label="Publish chapter" value={isPublished} onValueChange={onTogglePublished} />

@@ -14,6 +14,7 @@ import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import type { BodyEditor } from '@/lib/editor/bodyEditor';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 import { showToast } from '@/lib/toast';
 
 import { FindField } from './findField';
@@ -48,6 +49,7 @@ export function FindBar({ editor, onFocusBody, onClose }: FindBarProps) {
         {match && <MatchExcerpt text={text} match={match} onPress={() => showMatch(0)} />}
         {query.text !== '' && (
           <Text
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             variant="caption"
             aria-live="polite"
             className="py-1 pr-3"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { TextInput, type TextInputProps } from '@/components/ui/textInput';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 type FindFieldProps = TextInputProps & { label: string; trailing?: ReactNode };
 
@@ -15,6 +16,7 @@ export function FindField({ label, trailing, ...inputProps }: FindFieldProps) {
       style={{ backgroundColor: palette.page }}
     >
       <TextInput
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.secondaryText}

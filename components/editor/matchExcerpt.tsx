@@ -4,6 +4,7 @@ import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import type { TextRange } from '@/lib/editor/textRange';
 import { removeInvalidCharacters } from '@/lib/text/unicode';
 import { fonts } from '@/lib/theme/fonts';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 const LEADING_CONTEXT_LENGTH = 14;
 const TRAILING_CONTEXT_LENGTH = 100;
@@ -26,12 +27,16 @@ export function MatchExcerpt({ text, match, onPress }: MatchExcerptProps) {
       className="min-h-11 flex-1 justify-center"
     >
       <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         numberOfLines={1}
         style={{ color: palette.secondaryText, fontFamily: fonts.serif.regular }}
       >
         {leadingStart > 0 && '…'}
         {sliceContext(text, leadingStart, match.start)}
-        <Text style={{ color: palette.accent, fontFamily: fonts.serif.bold }}>
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={{ color: palette.accent, fontFamily: fonts.serif.bold }}
+        >
           {text.slice(match.start, match.end)}
         </Text>
         {sliceContext(text, match.end, match.end + TRAILING_CONTEXT_LENGTH)}

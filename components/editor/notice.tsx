@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { ProseColumn } from '@/components/prose/proseColumn';
 import { Text } from '@/components/ui/text';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 import { PageLink } from './pageLink';
 
@@ -34,7 +35,12 @@ export function Notice({ message, leading, action, isAlert = false }: NoticeProp
     >
       <ProseColumn className="min-h-11 flex-row items-center gap-2 pr-3">
         {leading}
-        <Text variant="caption" className="flex-1 py-2" style={{ color: palette.text }}>
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          variant="caption"
+          className="flex-1 py-2"
+          style={{ color: palette.text }}
+        >
           {message}
         </Text>
         {action && <PageLink {...action} />}

@@ -1,6 +1,7 @@
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 type PageLinkProps = {
   label: string;
@@ -17,9 +18,13 @@ export function PageLink({ label, onPress, accessibilityLabel = label, disabled 
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 items-center justify-center px-2"
+      className="min-h-11 min-w-11 shrink items-center justify-center px-2"
     >
-      <Text weight="semibold" style={{ color: palette.accent }}>
+      <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        weight="semibold"
+        style={{ color: palette.accent }}
+      >
         {label}
       </Text>
     </Touchable>

@@ -9,7 +9,6 @@ import { fonts } from '@/lib/theme/fonts';
 
 import { getInputStyle } from './inputStyle';
 
-const MAX_FONT_SCALE = 1.5;
 // A longer title scrolls, so that it cannot push the body off a small screen.
 const MAX_HEIGHT = 116;
 
@@ -38,7 +37,6 @@ export function TitleInput({ session, direction, onFocusChange, onSubmit }: Titl
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
       returnKeyType="next"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
       keyboardAppearance={palette.statusBarStyle === 'light' ? 'dark' : 'light'}
       placeholderTextColor={palette.secondaryText}

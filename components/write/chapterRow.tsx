@@ -38,6 +38,7 @@ export function ChapterRow({ chapter, index, isSelected, onPress, onOpenMenu }: 
   const isDragged = useIsActive();
   const title = formatChapterTitle(chapter.title, index + 1);
   const wordCount = formatCount(chapter.wordCount, 'word');
+  const isSavedLocally = chapter.syncStatus === 'saved_locally' && !chapter.problem;
 
   return (
     <View className={cn('flex-row pl-1.5 pr-1', (isSelected || isDragged) && 'bg-surface')}>
@@ -61,7 +62,7 @@ export function ChapterRow({ chapter, index, isSelected, onPress, onOpenMenu }: 
         <View className="flex-1 items-start">
           <Text numberOfLines={2}>{title}</Text>
           <Text variant="caption" color="textTertiary">
-            {chapter.syncStatus === 'saved_locally' ? `${wordCount} · Saved locally` : wordCount}
+            {isSavedLocally ? `${wordCount} · Saved locally` : wordCount}
           </Text>
         </View>
         <Badge {...getChapterBadge(chapter)} />

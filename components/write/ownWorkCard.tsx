@@ -29,7 +29,7 @@ export function OwnWorkCard({ work, authorName }: { work: LocalWork; authorName:
       <Cover work={work} authorName={authorName} width={OWN_WORK_COVER_WIDTH} />
       <View className="flex-1">
         <Touchable onPress={openWork} className="min-h-11 items-start gap-1.5">
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={3}>
             {getWorkTitle(work.title)}
           </Text>
           <Text variant="caption" color="textTertiary">

@@ -1,5 +1,8 @@
 import type { TextInputProps, TextStyle } from 'react-native';
 
+// Two whole lines still fit the input's maximum height at this scale.
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 /** A native multiline input grows with its text by default; a browser's needs this property. */
 export const autoHeightStyle = { fieldSizing: 'content' } as TextStyle;
 
@@ -7,6 +10,7 @@ export const autoHeightStyle = { fieldSizing: 'content' } as TextStyle;
 export function getTitleInputProps(onChangeTitle: (title: string) => void, onSubmit: () => void) {
   return {
     multiline: true,
+    maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
     submitBehavior: 'submit',
     onSubmitEditing: onSubmit,
     // A paste, and some Android keyboards' Enter key, deliver line breaks as text.

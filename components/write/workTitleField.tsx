@@ -11,9 +11,10 @@ type WorkTitleFieldProps = {
   onBlur?(): void;
 };
 
+// The maximum height ends between two lines, so that a longer title shows no partial line.
 const inputStyle = [
   autoHeightStyle,
-  { minHeight: 48, maxHeight: 96, lineHeight: 24, paddingTop: 12, paddingBottom: 12 },
+  { minHeight: 44, maxHeight: 84, lineHeight: 24, paddingTop: 12, paddingBottom: 8 },
 ];
 
 export function WorkTitleField({ onChange, ...props }: WorkTitleFieldProps) {
@@ -26,6 +27,7 @@ export function WorkTitleField({ onChange, ...props }: WorkTitleFieldProps) {
       isSerif
       autoCapitalize="words"
       returnKeyType="done"
+      inputClassName="pb-1"
       style={inputStyle}
     />
   );

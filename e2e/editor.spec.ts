@@ -51,7 +51,7 @@ for (const { choice, kept, discarded } of [
   { choice: 'Keep mine', kept: 'Phone.', discarded: 'Tablet.' },
   { choice: 'Use server', kept: 'Tablet.', discarded: 'Phone.' },
 ]) {
-  test(`${choice} settles a conflict and leaves the other text in Version history`, async ({
+  test(`${choice} resolves a conflict and leaves the other text in Version history`, async ({
     app,
     page,
     openDevice,

@@ -19,6 +19,8 @@ test('a new user publishes two chapters, and another finds them under New and re
   await getButton(page, 'New work').click();
   await page.getByLabel('Title', { exact: true }).fill(title);
   await chooseOption(page, 'Category', 'Poetry');
+  // No other test publishes in this language, so none can push the work down the New list.
+  await chooseOption(page, 'Language', 'Magyar');
   await chooseOption(page, 'Content rating', 'General');
   await chooseOption(page, 'Status', 'Complete');
   await writeChapter(page, 'Ebb', 'The water left before dawn.');
@@ -28,7 +30,7 @@ test('a new user publishes two chapters, and another finds them under New and re
 
   const readerApp = await openDevice();
   const readerPage = readerApp.page;
-  await readerApp.open('/discover', await backend.createUser());
+  await readerApp.open('/discover', await backend.createUser({ readingLanguages: ['hu'] }));
   await readerPage.getByRole('button', { name: title }).click();
   await getButton(readerPage, 'Read').click();
   await expect(readerPage.getByText('The water left before dawn.')).toBeVisible();

@@ -34,6 +34,7 @@ test('publishing a work with no title shows an error and writes no record', asyn
   await app.open('/write', author);
   await expect(page.getByText('Your first story starts here.')).toBeVisible();
   await getButton(page, 'New work').click();
+  await chooseOption(page, 'Category', 'Mystery');
 
   await getButton(page, 'Publish').click();
 
@@ -75,6 +76,8 @@ test('a work written offline survives a kill and syncs', async ({ app, page, bac
   await writeChapter(page, 'First', 'It began.');
   await getButton(page, 'Options for First').click();
   await getButton(page, 'Move up').click();
+  // The work, its title and category, two drafts and the order. The count rises as each is stored.
+  await expect(page.getByText('6 changes waiting').filter({ visible: true })).toBeVisible();
   const workId = getOpenWorkId(page);
 
   await app.restart('/write');
@@ -100,6 +103,10 @@ test('dragging a chapter reorders it', async ({ app, page, backend }) => {
   await page.mouse.down();
   await expect(handle.locator('..')).toHaveClass(/bg-surface/);
   await page.mouse.move(x + width / 2, y - height, { steps: 20 });
+  // The list computes the drop index in an animation frame, and then shifts the row above.
+  await expect
+    .poll(async () => (await page.getByTestId('drag-handle-0').boundingBox())!.y)
+    .toBeGreaterThan(y - height / 2);
   await page.mouse.up();
 
   await expect

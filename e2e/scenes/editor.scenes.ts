@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { App } from '../support/app';
 import {
   chooseMenuAction,
@@ -26,6 +28,12 @@ const chapters = [
 
 const createChapter = (isPublished = true) =>
   createTestChapter({ title: 'The Ferry Ledger', chapters, isPublished }, 2);
+
+async function chooseSepiaTheme(page: Page) {
+  await chooseMenuAction(page, 'Text and theme');
+  await page.getByRole('radio', { name: 'Sepia' }).click();
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 5, y: 5 } });
+}
 
 async function openVersionHistory(app: App) {
   const chapter = await createChapter();
@@ -74,6 +82,21 @@ defineScene('editor-title-too-long', async ({ app, page }) => {
   await expect(page.getByText(/up to 200 characters/)).toBeVisible();
 });
 
+defineScene('editor-newer-text', async ({ app, page }) => {
+  const chapter = await createChapter(false);
+  await openEditor(app, chapter);
+  await pushBody(chapter, `${BODY} sleeve.`);
+  await expect(page.getByRole('button', { name: 'Load it' })).toBeVisible();
+});
+
+defineScene('editor-unreadable', async ({ app, page }) => {
+  const { author, work, chapterId, path } = await createChapter();
+  const draftKey = `account/${author.user.id}/draft/${work.id}/${chapterId}`;
+  await page.evaluate((key) => localStorage.setItem(key, '{'), draftKey);
+  await app.open(path, author);
+  await expect(page.getByText('Your latest changes can’t be read.')).toBeVisible();
+});
+
 defineScene('editor-arabic', async ({ app }) => {
   const body =
     'انخفض النهر شبرًا آخر في الليل.\n\nعدّت مريم درجات السلّم *مرتين*، ثم كتبت الرقم على حافة القارب.';
@@ -85,9 +108,7 @@ defineScene('editor-arabic', async ({ app }) => {
 
 defineScene('editor-find-sepia', async ({ app, page }) => {
   await openEditor(app, await createChapter());
-  await chooseMenuAction(page, 'Text and theme');
-  await page.getByRole('radio', { name: 'Sepia' }).click();
-  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 5, y: 5 } });
+  await chooseSepiaTheme(page);
   await pressButton(page, 'Find and replace');
   await page.getByRole('textbox', { name: 'Find' }).fill('chalk');
   await expect(page.getByText('1 of 2')).toBeVisible();
@@ -127,6 +148,19 @@ defineScene('version-history-empty', async ({ app, page }) => {
   await expect(page.getByText('No earlier versions yet')).toBeVisible();
 });
 
+defineScene('version-history-offline', async ({ app, page }) => {
+  await openEditor(app, await createChapter());
+  await app.goOffline();
+  await chooseMenuAction(page, 'Version history');
+  await expect(page.getByText('Version history needs a connection.')).toBeVisible();
+});
+
+defineScene('version-restore', async ({ app, page }) => {
+  await openVersionHistory(app);
+  await pressButton(page, /Published/);
+  await pressButton(page, 'Restore this version');
+});
+
 defineScene('version-differences', async ({ app, page }) => {
   await openVersionHistory(app);
   await pressButton(page, /Published/);
@@ -135,6 +169,14 @@ defineScene('version-differences', async ({ app, page }) => {
 
 defineScene('version-preview', async ({ app, page }) => {
   await openVersionHistory(app);
+  await pressButton(page, /Published/);
+  await page.getByRole('tab', { name: 'Preview' }).click();
+});
+
+defineScene('version-preview-sepia', async ({ app, page }) => {
+  await openEditor(app, await createChapter());
+  await chooseSepiaTheme(page);
+  await chooseMenuAction(page, 'Version history');
   await pressButton(page, /Published/);
   await page.getByRole('tab', { name: 'Preview' }).click();
 });

@@ -98,6 +98,11 @@ defineScene('import-chapter-menu', async ({ app, page }) => {
   await pressButton(page, /^Chapter One/);
 });
 
+defineScene('import-encoding', async ({ app, page }) => {
+  await openImportPreview(app);
+  await pressButton(page, /^Encoding/);
+});
+
 defineScene('import-rename', async ({ app, page }) => {
   await openImportPreview(app);
   await pressButton(page, /^Chapter One/);

@@ -2,7 +2,7 @@ import type { App } from '../support/app';
 import { backend } from '../support/backend';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scene';
-import { getButton, pickCoverPhoto } from '../support/workEditor';
+import { chooseOption, getButton, pickCoverPhoto } from '../support/workEditor';
 
 const buildBody = (wordCount: number) => 'orchard '.repeat(wordCount);
 
@@ -56,6 +56,7 @@ defineScene('write-offline', async ({ app, page }) => {
   await expect(page.getByText('Synced')).toHaveCount(2);
   await app.goOffline();
   await getButton(page, 'New work').click();
+  await chooseOption(page, 'Category', 'Mystery');
   await getButton(page, 'Back').click();
   await expect(page.getByText('Saved locally')).toBeVisible();
 });
@@ -63,6 +64,28 @@ defineScene('write-offline', async ({ app, page }) => {
 defineScene('work-editor', async ({ app, page }) => {
   await openWork(app, {});
   await expect(getButton(page, 'Publish')).toBeVisible();
+});
+
+defineScene('work-editor-long-title', async ({ app, page }) => {
+  await openWork(app, {
+    title:
+      'What the Orchard Kept, and What It Gave Back in the Long Dry Summer After the Surveyors Had Gone Home',
+    summary: `${ORCHARD.summary} `.repeat(6),
+    chapters: [
+      {
+        title: '霧の郵便局と、届かなかった百通の手紙をめぐる長い長い最初の夜',
+        body: buildBody(40),
+      },
+      { title: 'حارسة البئر', body: buildBody(90) },
+    ],
+  });
+  await expect(getButton(page, 'Publish')).toBeVisible();
+});
+
+defineScene('work-editor-loading', async ({ app, page }) => {
+  await app.holdRequests('/me/works');
+  await openWork(app, {});
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
 });
 
 defineScene('work-editor-errors', async ({ app, page }) => {
@@ -92,6 +115,7 @@ const SHEET_BUTTONS = {
   'work-editor-rights': 'Publish',
   'work-editor-menu': 'More',
   'work-editor-rating': 'Content rating, Teen',
+  'work-editor-warnings': 'Warnings, None',
   'work-editor-chapter-menu': 'Options for 1. Windfall',
 };
 
@@ -108,6 +132,36 @@ defineScene('work-editor-delete', async ({ app, page }) => {
   await getButton(page, 'More').click();
   await getButton(page, 'Delete work').click();
   await expect(getButton(page, 'Move to trash')).toBeVisible();
+});
+
+defineScene('work-editor-unpublish', async ({ app, page }) => {
+  await openWork(app, { isPublished: true });
+  await getButton(page, 'More').click();
+  await getButton(page, 'Unpublish').click();
+  await expect(page.getByText('Unpublish this work?')).toBeVisible();
+});
+
+defineScene('work-editor-leave', async ({ app, page }) => {
+  await openWork(app, { isPublished: true });
+  await page.getByLabel('Title', { exact: true }).fill('');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+});
+
+defineScene('work-editor-cover-failed', async ({ app, page }) => {
+  await app.failRequests('/covers');
+  await openWork(app, {});
+  await pickCoverPhoto(page);
+  await getButton(page, 'Use as cover').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+});
+
+defineScene('work-editor-cover-menu', async ({ app, page }) => {
+  await openWork(app, {});
+  await pickCoverPhoto(page);
+  await getButton(page, 'Use as cover').click();
+  await getButton(page, 'Change cover').click();
+  await expect(getButton(page, 'Remove cover')).toBeVisible();
 });
 
 defineScene('work-editor-cover-upload', async ({ app, page }) => {

@@ -6,8 +6,9 @@ import type { OwnWorkDetail } from '@/lib/api/schema.gen';
 
 import type { App } from './app';
 import { backend, type TestUser } from './backend';
+import { getButton } from './workEditor';
 
-export type TestChapter = {
+type TestChapter = {
   author: TestUser;
   work: OwnWorkDetail;
   chapterId: string;
@@ -60,7 +61,7 @@ export async function typeAtEnd(page: Page, text: string) {
 }
 
 export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 export async function chooseMenuAction(page: Page, name: string) {

@@ -332,7 +332,7 @@ paths:
       responses:
         '200':
           description: OK
-          headers: { ETag: { required: true, schema: { type: string } }, Cache-Control: { required: true, schema: { type: string } } }
+          headers: { ETag: { required: true, schema: { type: string } } }
           content: { application/json: { schema: { $ref: '#/components/schemas/Chapter' } } }
         '304': { description: Not modified }
         default: { $ref: '#/components/responses/ProblemResponse' }
@@ -715,7 +715,7 @@ paths:
       responses:
         '200':
           description: OK
-          headers: { ETag: { required: true, schema: { type: string } }, Cache-Control: { required: true, schema: { type: string } } }
+          headers: { ETag: { required: true, schema: { type: string } } }
           content: { image/jpeg: { schema: { type: string, format: binary } } }
         '304': { description: Not modified }
         default: { $ref: '#/components/responses/ProblemResponse' }

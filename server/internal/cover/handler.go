@@ -86,7 +86,7 @@ func (h *Handler) GetCover(ctx context.Context, request api.GetCoverRequestObjec
 	return api.GetCover200ImageJpegResponse{
 		Body:          bytes.NewReader(content),
 		ContentLength: int64(len(content)),
-		Headers:       api.GetCover200ResponseHeaders{ETag: etag, CacheControl: "private, no-cache"},
+		Headers:       api.GetCover200ResponseHeaders{ETag: etag},
 	}, nil
 }
 

@@ -12,9 +12,6 @@ import (
 	"talewick/server/internal/catalog"
 )
 
-// revalidateAlways lets a device keep a chapter, but never show it again without the access check.
-const revalidateAlways = "private, no-cache"
-
 // selectChapterWithWork starts a query for one published chapter, joined to its work.
 func selectChapterWithWork(db *gorm.DB, chapterID uuid.UUID) *gorm.DB {
 	return db.Table("chapters").
@@ -38,7 +35,7 @@ func (h *Handler) GetChapter(ctx context.Context, request api.GetChapterRequestO
 	}
 	return api.GetChapter200JSONResponse{
 		Body:    row.chapter,
-		Headers: api.GetChapter200ResponseHeaders{ETag: etag, CacheControl: revalidateAlways},
+		Headers: api.GetChapter200ResponseHeaders{ETag: etag},
 	}, nil
 }
 

@@ -94,7 +94,7 @@ func TestDeletionLeavesNoTraceInAnyTable(t *testing.T) {
 	}
 
 	deleteAccount(user)
-	server.RunSweep(cover.SweepDeleteUnused)
+	server.RunSweep(cover.DeleteUnusedSweep)
 	server.RunSweep(account.RevocationSweep)
 
 	for table, rows := range dumpTables(t, server) {

@@ -169,7 +169,7 @@ func TestSweepDeletesReplacedAndAbandonedCoversOnly(t *testing.T) {
 	server.Clock.Advance(7 * 24 * time.Hour)
 	recent := uploadCover(author, content)
 
-	server.RunSweep(cover.SweepDeleteUnused)
+	server.RunSweep(cover.DeleteUnusedSweep)
 
 	assert.False(t, isStored(t, server, replaced) || isStored(t, server, abandoned))
 	assert.True(t, isStored(t, server, current) && isStored(t, server, recent))
@@ -181,7 +181,7 @@ func TestSweepDeletesCoversOfDeletedAccountAtOnce(t *testing.T) {
 	coverKey := author.AttachCover(server.CreateWork(author))
 	author.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	server.RunSweep(cover.SweepDeleteUnused)
+	server.RunSweep(cover.DeleteUnusedSweep)
 
 	assert.False(t, isStored(t, server, coverKey))
 }
@@ -210,7 +210,7 @@ func TestSweepKeepsRowOfCoverThatStoreFailsToDelete(t *testing.T) {
 	server.CreateUser().Upload("/covers", "cover.png", testutil.EncodeBlankPNG(t), nil).RequireStatus(http.StatusServiceUnavailable)
 	server.Clock.Advance(7 * 24 * time.Hour)
 
-	require.Error(t, server.Instance.Jobs.RunSweep(t.Context(), cover.SweepDeleteUnused))
+	require.Error(t, server.Instance.Jobs.RunSweep(t.Context(), cover.DeleteUnusedSweep))
 
 	assert.Equal(t, 1, server.CountRows("covers"))
 }

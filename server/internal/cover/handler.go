@@ -22,8 +22,8 @@ import (
 	"talewick/server/internal/upload"
 )
 
-// SweepDeleteUnused names the job that deletes replaced and unattached covers.
-const SweepDeleteUnused = "delete_unused_covers"
+// DeleteUnusedSweep names the job that deletes replaced and unattached covers.
+const DeleteUnusedSweep = "delete_unused_covers"
 
 // Handler implements the operations tagged cover.
 type Handler struct {
@@ -40,7 +40,7 @@ func NewHandler(db *gorm.DB, clock clock.Clock, store coverstore.Store) *Handler
 
 // Sweeps returns the periodic jobs of this package.
 func (h *Handler) Sweeps() []jobs.Sweep {
-	return []jobs.Sweep{{Name: SweepDeleteUnused, Interval: time.Hour, Run: h.deleteUnusedCovers}}
+	return []jobs.Sweep{{Name: DeleteUnusedSweep, Interval: time.Hour, Run: h.deleteUnusedCovers}}
 }
 
 // UploadCover implements POST /covers.

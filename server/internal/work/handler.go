@@ -17,10 +17,10 @@ import (
 
 // The names of this package's sweeps.
 const (
-	SweepPublishSchedules = "publish_schedules"
-	SweepPurgeTrash       = "purge_trash"
-	SweepThinVersions     = "thin_versions"
-	SweepPurgeMutations   = "purge_mutations"
+	PublishSchedulesSweep = "publish_schedules"
+	PurgeTrashSweep       = "purge_trash"
+	ThinVersionsSweep     = "thin_versions"
+	PurgeMutationsSweep   = "purge_mutations"
 )
 
 // Handler implements the operations tagged work.
@@ -38,10 +38,10 @@ func NewHandler(db *gorm.DB, clock clock.Clock, events *events.Bus) *Handler {
 // Sweeps returns the periodic jobs of this package.
 func (h *Handler) Sweeps() []jobs.Sweep {
 	return []jobs.Sweep{
-		{Name: SweepPublishSchedules, Interval: 5 * time.Second, Run: h.publishDueSchedules},
-		{Name: SweepPurgeTrash, Interval: time.Hour, Run: h.purgeTrash},
-		{Name: SweepThinVersions, Interval: time.Hour, Run: h.thinVersions},
-		{Name: SweepPurgeMutations, Interval: time.Hour, Run: h.purgeMutations},
+		{Name: PublishSchedulesSweep, Interval: 5 * time.Second, Run: h.publishDueSchedules},
+		{Name: PurgeTrashSweep, Interval: time.Hour, Run: h.purgeTrash},
+		{Name: ThinVersionsSweep, Interval: time.Hour, Run: h.thinVersions},
+		{Name: PurgeMutationsSweep, Interval: time.Hour, Run: h.purgeMutations},
 	}
 }
 

@@ -178,7 +178,7 @@ func TestMutationsArePurgedAfterThirtyDays(t *testing.T) {
 	f.saveText(f.chapter.ID, "Recent.")
 	f.Clock.Advance(2 * day)
 
-	f.RunSweep(work.SweepPurgeMutations)
+	f.RunSweep(work.PurgeMutationsSweep)
 
 	assert.Equal(t, 1, f.CountRows("chapter_mutations"))
 }

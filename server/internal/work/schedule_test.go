@@ -34,7 +34,7 @@ func newScheduledFixture(t *testing.T) (fixture, model.Chapter) {
 func (f fixture) runSchedulesAfter(delay time.Duration) {
 	f.t.Helper()
 	f.Clock.Advance(delay)
-	f.RunSweep(work.SweepPublishSchedules)
+	f.RunSweep(work.PublishSchedulesSweep)
 }
 
 func TestScheduledChapterIsPublishedWhenDue(t *testing.T) {
@@ -114,7 +114,7 @@ func TestScheduleIsPublishedOnceByConcurrentInstancesAfterRedisFlush(t *testing.
 	var group sync.WaitGroup
 	for range 4 {
 		instance := f.NewInstance().Instance
-		group.Go(func() { assert.NoError(t, instance.Jobs.RunSweep(t.Context(), work.SweepPublishSchedules)) })
+		group.Go(func() { assert.NoError(t, instance.Jobs.RunSweep(t.Context(), work.PublishSchedulesSweep)) })
 	}
 	group.Wait()
 

@@ -60,7 +60,7 @@ func TestRestoreReturnsPublishedTextWithItsDate(t *testing.T) {
 	forEachTrashTarget(t, func(t *testing.T, f fixture, path string) {
 		f.author.Delete(path).RequireStatus(http.StatusNoContent)
 		f.Clock.Advance(30*day - time.Second)
-		f.RunSweep(work.SweepPurgeTrash)
+		f.RunSweep(work.PurgeTrashSweep)
 
 		for range 2 {
 			f.author.Post(path+"/restore", nil).RequireStatus(http.StatusNoContent)
@@ -105,7 +105,7 @@ func TestTrashExpiresAfterThirtyDays(t *testing.T) {
 
 		assert.Empty(t, listTrash(f.author))
 		f.author.Post(path+"/restore", nil).RequireStatus(http.StatusNotFound)
-		f.RunSweep(work.SweepPurgeTrash)
+		f.RunSweep(work.PurgeTrashSweep)
 		assert.Zero(t, f.CountRows("chapters"))
 	})
 }
@@ -124,7 +124,7 @@ func TestPurgingWorkKeepsItsClaims(t *testing.T) {
 	f.author.Delete(f.buildWorkPath("")).RequireStatus(http.StatusNoContent)
 	f.Clock.Advance(30 * day)
 
-	f.RunSweep(work.SweepPurgeTrash)
+	f.RunSweep(work.PurgeTrashSweep)
 
 	assert.Zero(t, f.CountRows("works"))
 	assert.Equal(t, 1, f.CountRows("claims"))

@@ -135,7 +135,7 @@ func TestThinningKeepsLastOldAutosaveOfDayAndAllRecentOnes(t *testing.T) {
 		f.saveText(chapterID, buildText(0, 101+index))
 	}
 
-	f.RunSweep(work.SweepThinVersions)
+	f.RunSweep(work.ThinVersionsSweep)
 
 	var bodies []string
 	for _, version := range f.listVersions(chapterID) {
@@ -153,7 +153,7 @@ func TestThinningKeepsPublishedAndConflictSnapshots(t *testing.T) {
 	}
 	f.Clock.Advance(365 * day)
 
-	f.RunSweep(work.SweepThinVersions)
+	f.RunSweep(work.ThinVersionsSweep)
 
 	assert.Len(t, f.listVersions(f.chapter.ID), 4)
 }

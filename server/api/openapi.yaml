@@ -334,7 +334,7 @@ paths:
           description: OK
           headers: { ETag: { required: true, schema: { type: string } } }
           content: { application/json: { schema: { $ref: '#/components/schemas/Chapter' } } }
-        '304': { description: Not modified }
+        '304': { description: Not modified, headers: { ETag: { required: true, schema: { type: string } } } }
         default: { $ref: '#/components/responses/ProblemResponse' }
     put:
       operationId: pushChapter
@@ -717,7 +717,7 @@ paths:
           description: OK
           headers: { ETag: { required: true, schema: { type: string } } }
           content: { image/jpeg: { schema: { type: string, format: binary } } }
-        '304': { description: Not modified }
+        '304': { description: Not modified, headers: { ETag: { required: true, schema: { type: string } } } }
         default: { $ref: '#/components/responses/ProblemResponse' }
   /imports:
     post:

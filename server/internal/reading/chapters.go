@@ -31,7 +31,7 @@ func (h *Handler) GetChapter(ctx context.Context, request api.GetChapterRequestO
 
 	etag := `"` + row.chapter.ContentHash + `"`
 	if request.Params.IfNoneMatch != nil && strings.Contains(*request.Params.IfNoneMatch, etag) {
-		return api.GetChapter304Response{}, nil
+		return api.GetChapter304Response{Headers: api.GetChapter304ResponseHeaders{ETag: etag}}, nil
 	}
 	return api.GetChapter200JSONResponse{
 		Body:    row.chapter,

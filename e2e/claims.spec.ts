@@ -115,7 +115,7 @@ test('a report whose request is in flight survives a restart', async ({ app, pag
 test('the second moderator to decide is told that the claim was decided', async ({ app, page }) => {
   await confirmOutdatedTakedown(app);
 
-  await expect(page.getByText('Another moderator decided this claim first')).toBeVisible();
+  await expect(page.getByText('This claim was already decided')).toBeVisible();
   await page.getByRole('button', { name: 'OK', exact: true }).click();
   await expect(page.getByText('Report dismissed')).toBeVisible();
 });

@@ -59,7 +59,7 @@ export function DecisionSheet({ form }: { form: DecisionForm }) {
         isOpen={isOpen && isOutdated}
         onClose={closeDecision}
         title="Your decision wasn’t applied"
-        description="Another moderator decided this claim first, or its work was deleted. The claim now shows where it stands."
+        description="This claim was already decided, or its work was deleted. The claim now shows where it stands."
         footer={<Button label="OK" onPress={closeDecision} />}
       />
     </>

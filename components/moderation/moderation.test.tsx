@@ -124,7 +124,7 @@ describe('Review queue', () => {
     expect(api.getRequests('post', '/claims/{id}/decision')).toEqual([]);
   });
 
-  it('explains that another moderator decided first, and refetches', async () => {
+  it('explains that the claim was already decided, and refetches', async () => {
     const api = await renderQueue([openClaim]);
     await pressButton('Take down');
     api.on('get', '/moderation/claims', buildQueue([]));
@@ -134,7 +134,7 @@ describe('Review queue', () => {
 
     await confirmDecision('take_down', TAKEDOWN_REASON);
 
-    expect(await screen.findByText(/Another moderator decided this claim/)).toBeOnTheScreen();
+    expect(await screen.findByText(/This claim was already decided/)).toBeOnTheScreen();
     await pressButton('OK');
     expect(await screen.findByText('Nothing to review.')).toBeOnTheScreen();
   });

@@ -130,7 +130,7 @@ var fixtures = map[string]func(scenario) request{
 	"PreviewImport": func(scenario) request { return request{body: object{"file": []byte("Chapter 1\nRain fell.\n")}} },
 	"ExportWork":    func(s scenario) request { return request{parameters: object{"id": s.work.ID, "format": "markdown"}} },
 
-	"VerifySubscription": func(s scenario) request {
+	"VerifySubscription": func(scenario) request {
 		return request{body: object{"receipt": fakereceipt.BuildReceipt(uuid.NewString(), tomorrow)}}
 	},
 	"GetWorkAnalytics":   func(s scenario) request { return request{parameters: object{"id": s.work.ID, "windowDays": 7}} },

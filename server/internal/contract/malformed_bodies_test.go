@@ -35,6 +35,7 @@ func TestMalformedFormIsRefused(t *testing.T) {
 	for _, valid := range s.arrangeRequests(multipartMediaType) {
 		body, contentType := valid.encodeBody(t)
 		closingBoundaryOffset := bytes.LastIndex(body, []byte("\r\n--"))
+		truncatedHeader, _, _ := bytes.Cut(body, []byte("name="))
 		forms := map[string]struct {
 			body        []byte
 			contentType string
@@ -43,7 +44,7 @@ func TestMalformedFormIsRefused(t *testing.T) {
 			"no boundary":         {body, multipartMediaType},
 			"another boundary":    {body, multipartMediaType + "; boundary=other"},
 			"no closing boundary": {body[:closingBoundaryOffset], contentType},
-			"a truncated header":  {body[:bytes.Index(body, []byte("name="))], contentType},
+			"a truncated header":  {truncatedHeader, contentType},
 			"NUL in a header":     {bytes.Replace(body, []byte("upload"), []byte("up\x00load"), 1), contentType},
 			"too many parts":      {slices.Concat(bytes.Repeat(body[:closingBoundaryOffset+2], 100), body), contentType},
 		}

@@ -44,6 +44,8 @@ CREATE TABLE read_events (
 );
 CREATE INDEX read_events_reader_idx ON read_events (reader_id, work_id, chapter_id);
 CREATE INDEX read_events_work_id_idx ON read_events (work_id);
+-- One popular work can hold most rows. With that statistic, deleting any other work would scan the table.
+ALTER TABLE read_events ALTER work_id SET (n_distinct = -0.001), ALTER chapter_id SET (n_distinct = -0.001);
 
 -- Analytics reads these totals instead of counting read_events. read_counts is indexed by the day of the month,
 -- so that a 90-day report and its previous period read 7 rows per work instead of 180.

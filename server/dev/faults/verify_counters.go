@@ -20,8 +20,11 @@ const selectCountersSQL = `
 			(SELECT coalesce(sum(chapters.published_word_count), 0)::text FROM chapters WHERE work_id = works.id AND published))
 	) AS counters (name, stored, computed)
 	UNION ALL
-	SELECT 'daily_read_totals', work_id || ' ' || day, coalesce(read_count, 0)::text, coalesce(row_count, 0)::text
-	FROM daily_read_totals
+	SELECT 'monthly_read_totals', work_id || ' ' || day, coalesce(read_count, 0)::text, coalesce(row_count, 0)::text
+	FROM (
+		SELECT work_id, month + day_number::integer - 1 AS day, read_count
+		FROM monthly_read_totals, unnest(read_counts) WITH ORDINALITY AS days (read_count, day_number) WHERE read_count <> 0
+	) AS totals
 	FULL JOIN (SELECT work_id, day, count(*) AS row_count FROM read_events GROUP BY work_id, day) AS reads USING (work_id, day)
 	UNION ALL
 	SELECT 'chapter_read_totals', chapter_id::text, coalesce(read_count, 0)::text, coalesce(row_count, 0)::text

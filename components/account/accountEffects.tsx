@@ -1,4 +1,5 @@
 import { useDeletedAccountWipe } from '@/hooks/account/useDeletedAccountWipe';
+import { useUnconfirmedDeletion } from '@/hooks/account/useUnconfirmedDeletion';
 import { useDecisionNotices } from '@/hooks/claims/useDecisionNotices';
 import { useReportOutcomes } from '@/hooks/claims/useReportOutcomes';
 
@@ -7,5 +8,6 @@ export function AccountEffects() {
   useDecisionNotices();
   useReportOutcomes();
   useDeletedAccountWipe();
+  useUnconfirmedDeletion();
   return null;
 }

@@ -19,6 +19,7 @@ import { SignInButtons } from './signInButtons';
 const END_MESSAGES: Partial<Record<SessionEndReason, string>> = {
   expired: 'Your session has ended. Sign in to pick up where you left off.',
   account_deleted: 'Your account has been deleted.',
+  deletion_unconfirmed: 'We couldn’t confirm that your account was deleted. Sign in to check.',
 };
 
 function AgeNotice({ onDismiss }: { onDismiss: () => void }) {

@@ -10,7 +10,7 @@ export function useDeleteAccount() {
   return useMutation({
     mutationFn: deleteAccount,
     onError(error) {
-      // After a 401, Welcome says whether the session expired or the account is deleted.
+      // After a 401, Welcome says why the session ended.
       if (!hasErrorCode(error, 'unauthenticated')) showRefusalToast(error);
     },
   });

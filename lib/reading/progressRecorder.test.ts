@@ -42,6 +42,16 @@ describe('createProgressRecorder', () => {
     expect(enqueueWrite).toHaveBeenCalledTimes(60_000 / PROGRESS_WRITE_INTERVAL_MS);
   });
 
+  it('reports progress as unqueued until it is in the write queue', async () => {
+    const { recorder } = await startRecorder();
+    recorder.recordProgress(WORK_ID, buildPosition(3, 62), null);
+    expect(await recorder.hasUnqueuedProgress()).toBe(true);
+
+    await jest.advanceTimersByTimeAsync(PROGRESS_WRITE_INTERVAL_MS);
+
+    expect(await recorder.hasUnqueuedProgress()).toBe(false);
+  });
+
   it('queues the latest position at once on flush', async () => {
     const { recorder, enqueueWrite } = await startRecorder();
     recorder.recordProgress(WORK_ID, buildPosition(3, 62), null);

@@ -111,5 +111,11 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
     },
 
     flushProgress: () => scheduleEnqueue.flush(),
+
+    /** Reads the database, so the result is also valid before `loadRecords` has finished. */
+    async hasUnqueuedProgress() {
+      const rows = await database.select().from(readingRecords);
+      return rows.some(({ record }) => !(record as ReadingRecord).isQueued);
+    },
   };
 }

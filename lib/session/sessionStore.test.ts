@@ -161,10 +161,38 @@ describe('deleteAccount', () => {
     return app.getSession();
   }
 
-  it('takes a 401 after a lost response as confirmation, also after a restart', async () => {
+  it('does not take a 401 after a lost response as confirmation', async () => {
     const { api } = await failDeletion(loseResponse);
 
-    expect(await restartWithRejectedToken(api)).toMatchObject({ isAccountDeleted: true });
+    expect(await restartWithRejectedToken(api)).toMatchObject({
+      isAccountDeleted: false,
+      isDeletionUnconfirmed: true,
+    });
+  });
+
+  it('does not take a 401 response to the deletion as confirmation', async () => {
+    const { app } = await failDeletion(rejectToken);
+
+    expect(app.getSession()).toMatchObject({
+      isAccountDeleted: false,
+      isDeletionUnconfirmed: true,
+    });
+  });
+
+  it('waits for the confirmation when another request gets its 401 first', async () => {
+    const { api, app, user } = await startSignedIn();
+    api.on('get', '/me', user);
+    api.on('delete', '/me', async () => {
+      api.on('get', '/me', rejectToken);
+      await app.refreshUser().catch(() => {});
+    });
+
+    await app.deleteAccount();
+
+    expect(app.getSession()).toMatchObject({
+      isAccountDeleted: true,
+      isDeletionUnconfirmed: false,
+    });
   });
 
   it('keeps waiting while the server may still be deleting', async () => {
@@ -172,7 +200,7 @@ describe('deleteAccount', () => {
 
     await app.refreshUser();
 
-    expect(await restartWithRejectedToken(api)).toMatchObject({ isAccountDeleted: true });
+    expect(await restartWithRejectedToken(api)).toMatchObject({ isDeletionUnconfirmed: true });
   });
 
   it('forgets a request that the account has outlived', async () => {

@@ -12,7 +12,8 @@ export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 export const MAX_DELETION_DURATION_MS = 15 * 60 * 1000;
 
 export type SessionStatus = 'signed_out' | 'onboarding' | 'signed_in';
-export type SessionEndReason = 'signed_out' | 'expired' | 'under_minimum_age' | 'account_deleted';
+export type SessionEndReason =
+  'signed_out' | 'expired' | 'under_minimum_age' | 'account_deleted' | 'deletion_unconfirmed';
 
 export type Session = {
   status: SessionStatus;
@@ -23,11 +24,17 @@ export type Session = {
   endReason: SessionEndReason | null;
   /** The server has deleted the account. `useDeletedAccountWipe` then ends the session. */
   isAccountDeleted: boolean;
+  /** A 401 followed an unanswered DELETE /me: the account is deleted, or only the session ended. */
+  isDeletionUnconfirmed: boolean;
 };
 
 export type SessionActions = ReturnType<typeof createSessionStore>['actions'];
 
-type ActiveSession = { stored: StoredSession; api: ApiClient; isAccountDeleted: boolean };
+type ActiveSession = {
+  stored: StoredSession;
+  api: ApiClient;
+  deletion: 'none' | 'in_flight' | 'confirmed' | 'unconfirmed';
+};
 
 /** Holds the current session, which is null until `restoreSession` has read the device. */
 export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureStore'>) {
@@ -39,8 +46,10 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
   function publishState(endReason: SessionEndReason | null = null) {
     const user = active?.stored.user ?? null;
     const status = !active ? 'signed_out' : user ? 'signed_in' : 'onboarding';
-    const { api = anonymousApi, isAccountDeleted = false } = active ?? {};
-    store.setState({ status, user, api, endReason, isAccountDeleted }, true);
+    const api = active?.api ?? anonymousApi;
+    const isAccountDeleted = active?.deletion === 'confirmed';
+    const isDeletionUnconfirmed = active?.deletion === 'unconfirmed';
+    store.setState({ status, user, api, endReason, isAccountDeleted, isDeletionUnconfirmed }, true);
   }
 
   function activateSession(stored: StoredSession) {
@@ -49,20 +58,23 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
       api: createApiClient({
         baseUrl: services.apiUrl,
         getToken: () => session.stored.token,
-        onUnauthenticated: () => {
-          if (active !== session) return;
-          if (session.stored.deletionRequestedAt === undefined) void endSession('expired');
-          else markAccountDeleted(session);
-        },
+        onUnauthenticated: () => handleUnauthenticated(session),
       }),
-      isAccountDeleted: false,
+      deletion: 'none',
     };
     active = session;
     publishState();
   }
 
-  function markAccountDeleted(session: ActiveSession) {
-    session.isAccountDeleted = true;
+  function handleUnauthenticated(session: ActiveSession) {
+    // Another request's 401 can arrive before the response that confirms the deletion.
+    if (session !== active || session.deletion !== 'none') return;
+    if (session.stored.deletionRequestedAt === undefined) void endSession('expired');
+    else setDeletion(session, 'unconfirmed');
+  }
+
+  function setDeletion(session: ActiveSession, deletion: ActiveSession['deletion']) {
+    session.deletion = deletion;
     if (session === active) publishState();
   }
 
@@ -115,21 +127,24 @@ export function createSessionStore(services: Pick<Services, 'apiUrl' | 'secureSt
     if (session.stored.user === previousUser) await updateSession(session, { user });
   }
 
-  /** Stores the request's time first, so that after a lost response a 401 confirms the deletion. */
+  /** Only a successful response confirms it: an expired or revoked session gets the same 401. */
   async function deleteAccount() {
     const session = active;
     if (!session) return;
-    // Detects a session that had already expired, whose 401 would confirm nothing.
+    // Detects a session that had already expired, whose account was therefore not deleted.
     await refreshUser();
     const { deletionRequestedAt } = session.stored;
     await updateSession(session, { deletionRequestedAt: Date.now() });
+    setDeletion(session, 'in_flight');
     try {
       await session.api.delete('/me', { timeoutMs: LONG_TIMEOUT_MS });
-      markAccountDeleted(session);
+      setDeletion(session, 'confirmed');
     } catch (error) {
-      const hasServerFailed =
-        error instanceof ApiError && error.code !== null && !session.isAccountDeleted;
-      if (hasServerFailed) await updateSession(session, { deletionRequestedAt });
+      const code = error instanceof ApiError ? error.code : null;
+      // The platform's HTTP client may have repeated a request that the server had carried out.
+      const isUnconfirmed = code === 'unauthenticated';
+      setDeletion(session, isUnconfirmed ? 'unconfirmed' : 'none');
+      if (code !== null && !isUnconfirmed) await updateSession(session, { deletionRequestedAt });
       throw error;
     }
   }

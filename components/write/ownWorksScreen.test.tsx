@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
 import { createProblem } from '@/test/fakeApi';
 import { createFakeAuthoringServer } from '@/test/fakeAuthoringServer';
 import { pressButton } from '@/test/press';
 import { renderRoute, setOnline } from '@/test/render';
+import { buildUser } from '@/test/users';
 
 it('lists a work with its counts and statuses', async () => {
   const server = createFakeAuthoringServer();
@@ -57,4 +59,35 @@ it('shows an error, not an empty list, when the first pull fails', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText('Your first story starts here.')).toBeNull();
+});
+
+describe('with an unreadable queued write', () => {
+  const NOTICE = /1 change on this device can’t be synced/;
+
+  async function renderWriteTab() {
+    const user = buildUser();
+    const key = `account/${user.id}/queue/1`;
+    await AsyncStorage.setItem(key, '{');
+    const server = createFakeAuthoringServer();
+    server.addWork({ chapters: [{ body: 'One two.' }] });
+    await renderRoute('/write', { api: server.api, user });
+    return { key };
+  }
+
+  it('lists the works below a notice', async () => {
+    await renderWriteTab();
+
+    expect(await screen.findByText('1 chapter · 2 words')).toBeOnTheScreen();
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('discards the write after a confirmation', async () => {
+    const { key } = await renderWriteTab();
+    await pressButton('Discard 1 change');
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen.queryByText(NOTICE)).toBeNull());
+    expect(await AsyncStorage.getItem(key)).toBeNull();
+  });
 });

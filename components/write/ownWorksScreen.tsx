@@ -17,6 +17,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { StateView } from '@/components/ui/stateView';
 import { CoverSkeleton } from '@/components/work/workSkeletons';
 import { OWN_WORK_COVER_WIDTH, OwnWorkCard } from '@/components/write/ownWorkCard';
+import { SkippedWritesNotice } from '@/components/write/skippedWritesNotice';
 import { useCreateWork } from '@/hooks/authoring/useCreateWork';
 import { useLocalWorks } from '@/hooks/authoring/useLocalWorks';
 import { showFailure } from '@/lib/authoring/showFailure';
@@ -35,6 +36,7 @@ export function OwnWorksScreen() {
 
   return (
     <Screen header={<Header title="Write" variant="large" actions={<HeaderActions />} />}>
+      <SkippedWritesNotice />
       {status === 'loading' && <OwnWorksSkeleton />}
       {status === 'error' && <ErrorState error={error} onRetry={retry} />}
       {isEmpty && (

@@ -34,6 +34,14 @@ defineScene('write-empty', async ({ app, page }) => {
   await expect(page.getByText('Your first story starts here.')).toBeVisible();
 });
 
+defineScene('write-skipped-write', async ({ app, page }) => {
+  const author = await backend.createUser();
+  await backend.createWork(author, ORCHARD);
+  await page.evaluate((key) => localStorage.setItem(key, '{'), `account/${author.user.id}/queue/1`);
+  await app.open('/write', author);
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+});
+
 defineScene('write-loading', async ({ app, page }) => {
   await app.holdRequests('/me/works');
   await app.open('/write', await backend.createUser());

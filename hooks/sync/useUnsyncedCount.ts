@@ -22,6 +22,6 @@ export function useUnsyncedCount(): number {
   return useSyncExternalStore(subscribe, () => {
     if (!engine) return 0;
     const writes = engine.queue.getPendingWrites().filter((write) => !isAutomaticWrite(write));
-    return engine.drafts.getSummaries().length + writes.length;
+    return engine.drafts.getSummaries().length + writes.length + engine.queue.getSkippedCount();
   });
 }

@@ -66,10 +66,17 @@ export function createPublishing(context: SyncContext, options: Options) {
     options.onChanged(workId);
   }
 
+  /** A skipped write may raise this work's content rating, so no text is released past one. */
+  async function releaseText(workId: string, sendRequest: () => Promise<OwnWorkDetail>) {
+    await options.load();
+    if (queue.getSkippedCount() > 0) throw new SyncError('skipped_writes');
+    await changeWork(workId, sendRequest);
+  }
+
   return {
     flushWork,
     publishWork: (workId: string, chapterIds: string[]) =>
-      changeWork(workId, () =>
+      releaseText(workId, () =>
         api.publishWork(
           workId,
           chapterIds.map((id) => getRevision(workId, id)),
@@ -77,11 +84,11 @@ export function createPublishing(context: SyncContext, options: Options) {
       ),
     unpublishWork: (workId: string) => changeWork(workId, () => api.unpublishWork(workId)),
     publishChapter: (workId: string, chapterId: string, scheduledAt?: string) =>
-      changeWork(workId, () => api.publishChapter(getRevision(workId, chapterId), scheduledAt)),
+      releaseText(workId, () => api.publishChapter(getRevision(workId, chapterId), scheduledAt)),
     unpublishChapter: (workId: string, chapterId: string) =>
       changeWork(workId, () => api.unpublishChapter(chapterId)),
     scheduleChapters: (workId: string, schedules: { id: string; scheduledAt: string }[]) =>
-      changeWork(workId, () =>
+      releaseText(workId, () =>
         api.scheduleChapters(
           workId,
           schedules.map((schedule) => ({ ...schedule, ...getRevision(workId, schedule.id) })),

@@ -183,7 +183,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
     } catch {
       return;
     }
-    if (drafts.getSummaries().length + queue.getPendingWrites().length === 0) await wipe();
+    const writeCount = queue.getPendingWrites().length + queue.getSkippedCount();
+    if (drafts.getSummaries().length + writeCount === 0) await wipe();
   }
 
   return {

@@ -3,12 +3,15 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AccountStorage } from '@/lib/storage/accountStorage';
 import { isRefusal } from '@/lib/sync/failures';
+import { createQueueStorage, type QueueEntry } from '@/lib/sync/queueStorage';
 import { createRetryScheduler } from '@/lib/sync/retryScheduler';
 import { isReplacedBy, type Write } from '@/lib/sync/writes';
 
-const KEY_PREFIX = 'queue/';
-
-type QueueEntry = { sequence: number; write: Write };
+type QueueState = {
+  entries: QueueEntry[];
+  /** Entries that cannot be sent. They stay stored until a load can use them or they are discarded. */
+  skippedSequences: number[];
+};
 
 /** `error` is null when the server accepted the write. */
 export type WriteOutcome = { write: Write; error: Error | null };
@@ -26,7 +29,8 @@ export type WriteQueue = ReturnType<typeof createWriteQueue>;
 
 /** A persistent queue, ordered per work, so that one failing work blocks no other. */
 export function createWriteQueue({ storage, canSend, sendWrite, onDeferred }: Options) {
-  const store = createStore<{ entries: QueueEntry[] }>(() => ({ entries: [] }));
+  const store = createStore<QueueState>(() => ({ entries: [], skippedSequences: [] }));
+  const queueStorage = createQueueStorage(storage);
   const scheduler = createRetryScheduler({ canRun: canSend, runTask: sendWorkWrites });
   const settledListeners = new Set<SettledListener>();
   const storageMutex = new Mutex();
@@ -34,23 +38,20 @@ export function createWriteQueue({ storage, canSend, sendWrite, onDeferred }: Op
   let lastSequence = 0;
 
   const getEntries = () => store.getState().entries;
+  const getSkippedSequences = () => store.getState().skippedSequences;
 
   function load() {
     return storageMutex.runExclusive(async () => {
       if (isLoaded) return;
-      const keys = await storage.listKeys(KEY_PREFIX);
-      const storedEntries = await Promise.all(keys.map((key) => storage.read<QueueEntry>(key)));
-      const entries = storedEntries
-        .filter((entry) => entry !== null)
-        .sort((first, second) => first.sequence - second.sequence);
-      lastSequence = entries.at(-1)?.sequence ?? 0;
+      const stored = await queueStorage.readEntries();
+      lastSequence = stored.lastSequence;
       isLoaded = true;
-      store.setState({ entries });
+      store.setState({ entries: stored.entries, skippedSequences: stored.skippedSequences });
     });
   }
 
   async function removeEntry(entry: QueueEntry) {
-    await storage.remove(KEY_PREFIX + entry.sequence);
+    await queueStorage.removeEntry(entry.sequence);
     store.setState({ entries: getEntries().filter((other) => other !== entry) });
   }
 
@@ -61,7 +62,7 @@ export function createWriteQueue({ storage, canSend, sendWrite, onDeferred }: Op
       const replacedEntries = getEntries().filter((entry) => isReplacedBy(entry.write, write));
       const entry = { sequence: ++lastSequence, write };
       // Stored before the replaced entries are removed, so a crash in between loses neither.
-      await storage.write(KEY_PREFIX + entry.sequence, entry);
+      await queueStorage.writeEntry(entry);
       store.setState({ entries: [...getEntries(), entry] });
       await Promise.all(replacedEntries.map(removeEntry));
     });
@@ -69,7 +70,16 @@ export function createWriteQueue({ storage, canSend, sendWrite, onDeferred }: Op
     scheduler.requestRun(write.workId);
   }
 
+  async function discardSkipped() {
+    for (const sequence of getSkippedSequences()) await queueStorage.removeEntry(sequence);
+    store.setState({ skippedSequences: [] });
+  }
+
   async function sendEntry(entry: QueueEntry) {
+    for (const sequence of getSkippedSequences()) {
+      if (sequence < entry.sequence)
+        await queueStorage.markLaterWrite(sequence, entry.write.workId);
+    }
     const outcome: WriteOutcome = { write: entry.write, error: null };
     try {
       await sendWrite(entry.write);
@@ -112,6 +122,8 @@ export function createWriteQueue({ storage, canSend, sendWrite, onDeferred }: Op
     enqueue,
     flush,
     onSettled,
+    discardSkipped,
+    getSkippedCount: () => getSkippedSequences().length,
     getPendingWrites: () => getEntries().map((entry) => entry.write),
     resetBackoff: scheduler.resetBackoff,
     requestSendAll() {

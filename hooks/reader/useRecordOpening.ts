@@ -10,7 +10,7 @@ export function useRecordOpening({ work, chapter }: ChapterContext, isTextShown:
 
   const recordOpening = useEffectEvent(() => {
     progress.recordOpening(work, chapter.id);
-    Promise.all([storage.storeWork(work), storage.markChapterUsed(chapter.id)]).catch(
+    Promise.all([storage.storeOpenedWork(work), storage.markChapterUsed(chapter.id)]).catch(
       reportStorageError,
     );
   });

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'drizzle-orm';
+
+import { createReadWrite } from '@/lib/library/libraryWrites';
+import { applyViewerWrite } from '@/lib/library/pendingWrites';
+import { MAX_RECENT_CHAPTER_COUNT } from '@/lib/reading/readingRecord';
 import { openAccountDatabase } from '@/lib/storage/database';
 import { buildWorkDetail } from '@/test/works';
 
@@ -13,14 +18,12 @@ function buildChapter(id: string, body = 'a'.repeat(100)) {
 }
 
 async function createStorage(cachedIds: string[] = []) {
-  const storage = createChapterStorage(
-    openAccountDatabase(randomUUID()).database,
-    CACHE_BYTE_LIMIT,
-  );
+  const { database } = openAccountDatabase(randomUUID());
+  const storage = createChapterStorage(database, CACHE_BYTE_LIMIT);
   await storage.storeWork(work);
   for (const id of cachedIds) await storage.cacheChapter(buildChapter(id));
   const listIds = async () => (await storage.listChapters(work.id)).map(({ id }) => id).sort();
-  return { storage, listIds };
+  return { database, storage, listIds };
 }
 
 beforeEach(() => {
@@ -79,6 +82,56 @@ describe('createChapterStorage', () => {
       await storage.deleteWorksWithoutText();
 
       expect(await storage.readWork(work.id)).toEqual(expected);
+    },
+  );
+});
+
+describe('storeOpenedWork', () => {
+  it('issues no write when only a read has changed the work', async () => {
+    const { database, storage } = await createStorage();
+    const insert = jest.spyOn(database, 'insert');
+
+    await storage.storeOpenedWork(applyViewerWrite(work, createReadWrite(work, 'chapter-9')));
+
+    expect(insert).not.toHaveBeenCalled();
+  });
+
+  it('changes no row for an unchanged work after a restart', async () => {
+    const { database } = await createStorage();
+    const getChangeCount = () => database.get(sql`select total_changes()`);
+    const expectedCount = await getChangeCount();
+
+    await createChapterStorage(database).storeOpenedWork(work);
+
+    expect(await getChangeCount()).toEqual(expectedCount);
+  });
+
+  it('stores the reads before the reading record drops the oldest one', async () => {
+    const { storage } = await createStorage();
+    const readChapterIds = Array.from({ length: MAX_RECENT_CHAPTER_COUNT }, () => randomUUID());
+
+    await storage.storeOpenedWork({ ...work, viewer: { ...work.viewer, readChapterIds } });
+
+    expect(await storage.readWork(work.id)).toMatchObject({ viewer: { readChapterIds } });
+  });
+
+  it('stores changed details', async () => {
+    const { storage } = await createStorage();
+
+    await storage.storeOpenedWork({ ...work, title: 'Renamed' });
+
+    expect(await storage.readWork(work.id)).toMatchObject({ title: 'Renamed' });
+  });
+
+  it.each(['deleteWork', 'deleteWorksWithoutText'] as const)(
+    'stores the work again after %s',
+    async (methodName) => {
+      const { storage } = await createStorage();
+      await storage[methodName](work.id);
+
+      await storage.storeOpenedWork(work);
+
+      expect(await storage.readWork(work.id)).toEqual(work);
     },
   );
 });

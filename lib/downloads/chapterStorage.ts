@@ -1,8 +1,10 @@
-import { and, asc, count, eq, inArray, lte, notInArray, sql } from 'drizzle-orm';
+import { and, asc, count, eq, inArray, lte, ne, notInArray, sql } from 'drizzle-orm';
 
 import type { Chapter, WorkDetail } from '@/lib/api/schema.gen';
 import type { Database } from '@/lib/storage/database';
 import { storedChapters, storedWorks } from '@/lib/storage/readingSchema';
+
+import { isStoredWorkCurrent } from './isStoredWorkCurrent';
 
 export type ChapterText = Pick<Chapter, 'id' | 'workId' | 'title' | 'body' | 'contentHash'>;
 export type DownloadedWork = {
@@ -55,6 +57,22 @@ function buildEviction(database: Database, byteLimit: number) {
 
 /** Published text on the device: downloads, and a least-recently-used cache of `cacheByteLimit` bytes. */
 export function createChapterStorage(database: Database, cacheByteLimit = CACHE_BYTE_LIMIT) {
+  let lastStoredWork: WorkDetail | null = null;
+
+  async function storeWork(work: WorkDetail) {
+    const { id, title, coverKey } = work;
+    const newDetail = sql`excluded.detail`;
+    await database
+      .insert(storedWorks)
+      .values({ id, title, coverKey, detail: work })
+      .onConflictDoUpdate({
+        target: storedWorks.id,
+        set: { title, coverKey, detail: newDetail },
+        setWhere: ne(storedWorks.detail, newDetail),
+      });
+    lastStoredWork = work;
+  }
+
   return {
     async readChapter(chapterId: string): Promise<ChapterText | null> {
       const { id, workId, title, body, contentHash } = storedChapters;
@@ -112,12 +130,11 @@ export function createChapterStorage(database: Database, cacheByteLimit = CACHE_
       return row ? (row.detail as WorkDetail) : null;
     },
 
-    async storeWork(work: WorkDetail) {
-      const details = { title: work.title, coverKey: work.coverKey, detail: work };
-      await database
-        .insert(storedWorks)
-        .values({ id: work.id, ...details })
-        .onConflictDoUpdate({ target: storedWorks.id, set: details });
+    storeWork,
+
+    /** Runs for each opened chapter, so it does not serialize a work that is already stored. */
+    async storeOpenedWork(work: WorkDetail) {
+      if (!lastStoredWork || !isStoredWorkCurrent(lastStoredWork, work)) await storeWork(work);
     },
 
     async isWholeWork(workId: string): Promise<boolean> {
@@ -137,6 +154,7 @@ export function createChapterStorage(database: Database, cacheByteLimit = CACHE_
         database.delete(storedChapters).where(eq(storedChapters.workId, workId)),
         database.delete(storedWorks).where(eq(storedWorks.id, workId)),
       ]);
+      lastStoredWork = null;
     },
 
     async deleteWorksWithoutText() {
@@ -148,6 +166,7 @@ export function createChapterStorage(database: Database, cacheByteLimit = CACHE_
         .where(
           and(eq(storedWorks.isWholeWork, false), notInArray(storedWorks.id, workIdsWithText)),
         );
+      lastStoredWork = null;
     },
 
     /** Includes a whole-work download that has no chapter yet, so that it can resume. */

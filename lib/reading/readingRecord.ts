@@ -14,7 +14,7 @@ export type ReadingRecord = {
   readChapterIds: string[];
 };
 
-const MAX_RECENT_CHAPTER_COUNT = 30;
+export const MAX_RECENT_CHAPTER_COUNT = 30;
 
 export function applyOpening(
   record: ReadingRecord | undefined,

@@ -6,7 +6,6 @@ import (
 
 	"talewick/server/api"
 	"talewick/server/internal/apperror"
-	"talewick/server/internal/model"
 )
 
 // Scope narrows a GORM query. The query must have the works table under its own name.
@@ -38,22 +37,6 @@ func BuildAvailabilityColumn(viewer Viewer) string {
 // Readable keeps works that are published, outside the trash, have a published chapter and suit the viewer's age.
 func Readable(viewer Viewer) Scope {
 	return func(db *gorm.DB) *gorm.DB { return db.Where(BuildReadableCondition(viewer)) }
-}
-
-// Discoverable keeps readable works in the viewer's reading languages that pass the viewer's content filters.
-func Discoverable(viewer Viewer) Scope {
-	return func(db *gorm.DB) *gorm.DB {
-		db = Readable(viewer)(db).
-			Where("works.language = ANY(?::text[])", model.TextArray[api.Language](viewer.ReadingLanguages)).
-			Where("works.author_id NOT IN (SELECT author_id FROM author_blocks WHERE user_id = ?)", viewer.UserID)
-		if viewer.HideMature {
-			db = db.Where(notMatureCondition)
-		}
-		if len(viewer.HiddenWarnings) > 0 {
-			db = db.Where("NOT works.warnings && ?::text[]", model.TextArray[api.Warning](viewer.HiddenWarnings))
-		}
-		return db
-	}
 }
 
 // Authored keeps the viewer's own works in every state, the trash included.

@@ -13,15 +13,16 @@ import (
 
 // Viewer is the signed-in caller of a request. Before onboarding only SessionID and AccountID are set.
 type Viewer struct {
-	SessionID        uuid.UUID
-	AccountID        uuid.UUID
-	UserID           uuid.UUID
-	IsAdult          bool
-	IsModerator      bool
-	IsPro            bool
-	ReadingLanguages []api.Language
-	HiddenWarnings   []api.Warning
-	HideMature       bool
+	SessionID         uuid.UUID
+	AccountID         uuid.UUID
+	UserID            uuid.UUID
+	IsAdult           bool
+	IsModerator       bool
+	IsPro             bool
+	ReadingLanguages  []api.Language
+	HiddenWarnings    []api.Warning
+	HideMature        bool
+	HasBlockedAuthors bool
 }
 
 // NewViewer derives the permissions that user has at the time now.

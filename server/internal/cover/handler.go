@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"strconv"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -73,7 +72,7 @@ func (h *Handler) GetCover(ctx context.Context, request api.GetCoverRequestObjec
 	}
 	objectKey := coverstore.BuildObjectKey(request.Key, size)
 	etag := strconv.Quote(objectKey)
-	if request.Params.IfNoneMatch != nil && strings.Contains(*request.Params.IfNoneMatch, etag) {
+	if api.MatchesETag(request.Params.IfNoneMatch, etag) {
 		return api.GetCover304Response{Headers: api.GetCover304ResponseHeaders{ETag: etag}}, nil
 	}
 	content, err := h.store.Get(ctx, objectKey)

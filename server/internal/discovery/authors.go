@@ -35,7 +35,7 @@ func (h *Handler) GetAuthor(ctx context.Context, request api.GetAuthorRequestObj
 	}
 
 	authorWorks := catalog.SelectWorks(db).Scopes(access.Readable(viewer)).Where("works.author_id = ?", author.ID)
-	works, err := newOrder.readPage(authorWorks, after)
+	works, err := newOrder.readWorks(authorWorks, after)
 	if err != nil {
 		return nil, err
 	}
@@ -45,6 +45,6 @@ func (h *Handler) GetAuthor(ctx context.Context, request api.GetAuthorRequestObj
 		DisplayName: author.DisplayName,
 		Bio:         author.Bio,
 		IsBlocked:   author.IsBlocked,
-		Works:       works,
+		Works:       newOrder.buildList(works),
 	}, nil
 }

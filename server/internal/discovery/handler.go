@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"talewick/server/internal/cache"
 	"talewick/server/internal/jobs"
 	"talewick/server/internal/searchindex"
 )
@@ -19,12 +20,13 @@ const (
 
 // Handler implements the discovery operations.
 type Handler struct {
-	db *gorm.DB
+	db    *gorm.DB
+	cache *cache.Cache
 }
 
 // NewHandler returns a Handler that queries db.
-func NewHandler(db *gorm.DB) *Handler {
-	return &Handler{db: db}
+func NewHandler(db *gorm.DB, cache *cache.Cache) *Handler {
+	return &Handler{db: db, cache: cache}
 }
 
 // Sweeps returns the domain's periodic jobs.

@@ -11,6 +11,7 @@ import (
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
+	"talewick/server/internal/cache"
 	"talewick/server/internal/catalog"
 	"talewick/server/internal/pagination"
 )
@@ -37,47 +38,49 @@ var (
 
 // ListWorks returns a page of New or Recently updated.
 func (h *Handler) ListWorks(ctx context.Context, request api.ListWorksRequestObject) (api.ListWorksResponseObject, error) {
-	after, err := pagination.DecodeToken[pagination.TimeKey](request.Params.Page)
+	filter := access.NewDiscoveryFilter(access.GetViewer(ctx))
+	if request.Params.Lang != nil {
+		filter = filter.NarrowToLanguage(*request.Params.Lang)
+	}
+	return loadPage(ctx, h, "list", filter, request.Params, readListPage)
+}
+
+func readListPage(db *gorm.DB, filter access.DiscoveryFilter, params api.ListWorksParams) (page workPage, err error) {
+	after, err := pagination.DecodeToken[pagination.TimeKey](params.Page)
 	if err != nil {
-		return nil, err
+		return page, err
 	}
 	order := newOrder
-	if list := request.Params.List; list != nil && *list == api.WorkListOrderUpdated {
+	if params.List != nil && *params.List == api.WorkListOrderUpdated {
 		order = updatedOrder
+		for _, language := range filter.Languages {
+			page.tags = append(page.tags, cache.TagRelease(language))
+		}
 	}
-
-	db := h.db.WithContext(ctx)
-	merged := mergePartitions(db, access.GetViewer(ctx), request.Params, order, after)
-	list, err := order.readPage(catalog.SelectWorks(db).Table("(?) AS works", merged), nil)
-	if err != nil {
-		return nil, err
-	}
-	return api.ListWorks200JSONResponse(list), nil
+	merged := mergePartitions(db, filter, params, order, after)
+	page.works, err = order.readWorks(catalog.SelectWorks(db).Table("(?) AS works", merged), nil)
+	page.body = order.buildList(page.works)
+	return page, err
 }
 
 // mergePartitions reads one page for each pair of language and completion status, and keeps the newest
 // works among them. Each pair is one index range, so the cost depends on neither table size nor depth.
 func mergePartitions(
-	db *gorm.DB, viewer access.Viewer, params api.ListWorksParams, order workOrder, after *pagination.TimeKey,
+	db *gorm.DB, filter access.DiscoveryFilter, params api.ListWorksParams, order workOrder, after *pagination.TimeKey,
 ) *gorm.DB {
-	languages := viewer.ReadingLanguages
-	if params.Lang != nil {
-		// access.Discoverable still applies, so a language that the viewer does not read matches nothing.
-		languages = []api.Language{*params.Lang}
-	}
 	completions := []api.Completion{api.CompletionOngoing, api.CompletionComplete}
 	if params.Completion != nil {
 		completions = []api.Completion{*params.Completion}
 	}
 
-	partition := db.Table("works").Scopes(access.Discoverable(viewer), filterByCategory(params.Category)).
+	partition := db.Table("works").Scopes(access.Discoverable(filter), filterByCategory(params.Category)).
 		Where("works.language = languages.code AND works.completion = completions.status")
 	// Planning takes longer than executing. PostgreSQL reuses a plan only if it can estimate the row counts
 	// without parameter values, so this LIMIT and the lengths of the arrays are part of the SQL text.
 	sources := fmt.Sprintf(
 		"unnest(?) AS languages (code), unnest(?) AS completions (status), LATERAL (? LIMIT %d) AS works", pageRowLimit)
 	return order.limitToPage(db.Select("works.*").Table(
-		sources, buildArrayConstructor(languages), buildArrayConstructor(completions), order.sortAfter(partition, after),
+		sources, buildArrayConstructor(filter.Languages), buildArrayConstructor(completions), order.sortAfter(partition, after),
 	), nil)
 }
 
@@ -112,14 +115,19 @@ func (order workOrder) sortAfter(query *gorm.DB, after *pagination.TimeKey) *gor
 	return query.Order(order.column + " DESC, works.id DESC")
 }
 
-// readPage runs a query that selects catalog.WorkColumns.
-func (order workOrder) readPage(query *gorm.DB, after *pagination.TimeKey) (api.WorkSummaryList, error) {
+// readWorks runs a query that selects catalog.WorkColumns, and returns a page and the row after it.
+func (order workOrder) readWorks(query *gorm.DB, after *pagination.TimeKey) ([]api.WorkSummary, error) {
 	works, err := catalog.ScanSummaries(order.limitToPage(query, after))
 	if err != nil {
-		return api.WorkSummaryList{}, fmt.Errorf("list works by %s: %w", order.column, err)
+		return nil, fmt.Errorf("list works by %s: %w", order.column, err)
 	}
+	return works, nil
+}
+
+// buildList takes the result of readWorks.
+func (order workOrder) buildList(works []api.WorkSummary) api.WorkSummaryList {
 	page, nextPage := pagination.SplitPage(works, pagination.PageSize, func(work api.WorkSummary) pagination.TimeKey {
 		return pagination.TimeKey{At: order.getTime(work), ID: work.ID}
 	})
-	return api.WorkSummaryList{Items: page, NextPage: nextPage}, nil
+	return api.WorkSummaryList{Items: page, NextPage: nextPage}
 }

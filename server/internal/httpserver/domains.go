@@ -84,14 +84,15 @@ func (s *Server) newDomains() api.StrictServerInterface {
 		}),
 		claimHandler:        claim.NewHandler(deps.DB, deps.Clock, s.Events, s.Jobs, deps.Mail),
 		coverHandler:        cover.NewHandler(deps.DB, deps.Clock, deps.Covers),
-		discoveryHandler:    discovery.NewHandler(deps.DB),
+		discoveryHandler:    discovery.NewHandler(deps.DB, s.Cache),
 		healthHandler:       health.NewHandler(deps.DB),
 		liveHandler:         s.live,
 		manuscriptHandler:   manuscript.NewHandler(deps.DB, deps.Covers),
-		readingHandler:      reading.NewHandler(deps.DB, deps.Clock),
+		readingHandler:      reading.NewHandler(deps.DB, s.Cache, deps.Clock),
 		subscriptionHandler: subscription.NewHandler(deps.DB, deps.Receipts),
 		workHandler:         work.NewHandler(deps.DB, deps.Clock, s.Events),
 	}
+	s.Jobs.Register(s.Cache.Sweeps()...)
 	s.Jobs.Register(result.accountHandler.Sweeps()...)
 	s.Jobs.Register(result.authHandler.Sweeps()...)
 	s.Jobs.Register(result.claimHandler.Sweeps()...)

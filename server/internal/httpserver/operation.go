@@ -46,7 +46,7 @@ var loadOperations = sync.OnceValues(func() (map[operationKey]*operation, error)
 func newOperation(route *routers.Route) *operation {
 	definition := route.Operation
 	result := &operation{
-		route:                     route,
+		route:                     removeSecurity(*route),
 		isPublic:                  definition.Security != nil && len(*definition.Security) == 0,
 		isAllowedBeforeOnboarding: definition.Extensions["x-before-onboarding"] == true,
 		maxBodyBytes:              defaultMaxBodyBytes,
@@ -58,4 +58,12 @@ func newOperation(route *routers.Route) *operation {
 		result.content = definition.RequestBody.Value.Content
 	}
 	return result
+}
+
+// removeSecurity keeps the validator from checking what the guard has already checked, for which it would buffer the whole body.
+func removeSecurity(route routers.Route) *routers.Route {
+	definition := *route.Operation
+	definition.Security = &openapi3.SecurityRequirements{}
+	route.Operation = &definition
+	return &route
 }

@@ -15,6 +15,7 @@ import (
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 
+	"talewick/server/internal/cache"
 	"talewick/server/internal/events"
 	"talewick/server/internal/jobs"
 	"talewick/server/internal/live"
@@ -33,6 +34,7 @@ const (
 // Server is one instance. Handler can be wrapped or replaced before Run.
 type Server struct {
 	Handler  http.Handler
+	Cache    *cache.Cache
 	Sessions *session.Manager
 	Jobs     *jobs.Runner
 	Events   *events.Bus
@@ -48,12 +50,15 @@ func New(deps Dependencies) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	metrics := prometheus.NewRegistry()
+	queryCache := cache.New(deps.DB, metrics)
 	server := &Server{
-		Sessions: session.NewManager(deps.DB, deps.Clock, deps.Config.SessionSecret),
+		Cache:    queryCache,
+		Sessions: session.NewManager(deps.DB, queryCache, deps.Clock, deps.Config.SessionSecret),
 		Jobs:     jobs.NewRunner(deps.Redis, deps.Logger),
 		Events:   events.NewBus(deps.Redis, deps.Logger),
 		deps:     deps,
-		metrics:  prometheus.NewRegistry(),
+		metrics:  metrics,
 	}
 	server.metrics.MustRegister(collectors.NewGoCollector(), collectors.NewDBStatsCollector(pool, "talewick"),
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))

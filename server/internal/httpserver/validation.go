@@ -39,7 +39,6 @@ func validateRequest(c *gin.Context, operation *operation) error {
 		QueryParams: query,
 		Route:       operation.route,
 		Options: &openapi3filter.Options{
-			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 			ExcludeRequestBody: operation.content.Get(gin.MIMEJSON) == nil,
 			KeepValidatedValue: true,
 		},

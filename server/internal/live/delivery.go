@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
@@ -35,7 +34,7 @@ func (h *Handler) listLibrarySockets(ctx context.Context, event events.Event) ([
 	}
 	var userIDs []uuid.UUID
 	err := h.db.WithContext(ctx).Model(&model.LibraryEntry{}).
-		Where("work_id = ? AND user_id = ANY(?::uuid[])", event.WorkID, pq.Array(connectedUserIDs)).Pluck("user_id", &userIDs).Error
+		Where("work_id = ? AND user_id = ANY(?::uuid[])", event.WorkID, model.NewIDArray(connectedUserIDs)).Pluck("user_id", &userIDs).Error
 	if err != nil {
 		return nil, err
 	}

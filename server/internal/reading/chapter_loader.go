@@ -15,27 +15,39 @@ import (
 	"talewick/server/internal/model"
 )
 
+// availabilityByAge is a work's availability for every viewer, because it depends on their age alone.
+type availabilityByAge struct{ adult, minor api.Availability }
+
+func (a availabilityByAge) requireAvailable(viewer access.Viewer) error {
+	if viewer.IsAdult {
+		return access.RequireAvailable(a.adult)
+	}
+	return access.RequireAvailable(a.minor)
+}
+
 // chapterRow is a published chapter with the availability of its work.
 type chapterRow struct {
 	chapter      api.Chapter
-	availability api.Availability
+	availability availabilityByAge
 }
 
 func (r *chapterRow) listTargets() []any {
 	chapter := &r.chapter
-	return []any{&chapter.ID, &chapter.WorkID, &chapter.Title, &chapter.Body, &chapter.WordCount, &chapter.ContentHash, &r.availability}
+	return []any{
+		&chapter.ID, &chapter.WorkID, &chapter.Title, &chapter.Body, &chapter.WordCount, &chapter.ContentHash,
+		&r.availability.adult, &r.availability.minor,
+	}
 }
 
 type chapterLoader = batch.Loader[uuid.UUID, chapterRow]
 
-// newChapterLoader returns the loader of all adults or of all minors: whether a work is readable depends on age alone.
-func newChapterLoader(db *gorm.DB, isAdult bool) *chapterLoader {
-	statement := "SELECT " + catalog.ChapterColumns + ", " + access.BuildAvailabilityColumn(access.Viewer{IsAdult: isAdult}) + `
-		FROM chapters JOIN works ON works.id = chapters.work_id
-		WHERE chapters.id = ANY(?::uuid[]) AND ` + access.PublishedChapterCondition
+func newChapterLoader(db *gorm.DB) *chapterLoader {
+	columns := catalog.ChapterColumns + ", " + access.BuildAvailabilityColumn(access.Viewer{IsAdult: true}) +
+		", " + access.BuildAvailabilityColumn(access.Viewer{IsAdult: false})
 
 	return batch.NewLoader(func(ctx context.Context, ids []uuid.UUID) (map[uuid.UUID]chapterRow, error) {
-		rows, err := database.ScanRows(db.WithContext(ctx).Raw(statement, model.NewIDArray(ids)), (*chapterRow).listTargets)
+		query := selectChaptersWithWorks(db.WithContext(ctx)).Select(columns).Where("chapters.id = ANY(?::uuid[])", model.NewIDArray(ids))
+		rows, err := database.ScanRows(query, (*chapterRow).listTargets)
 		if err != nil {
 			return nil, fmt.Errorf("load %d chapters: %w", len(ids), err)
 		}
@@ -45,4 +57,9 @@ func newChapterLoader(db *gorm.DB, isAdult bool) *chapterLoader {
 		}
 		return rowsByID, nil
 	})
+}
+
+// selectChaptersWithWorks starts a query of published chapters, each joined to its work.
+func selectChaptersWithWorks(db *gorm.DB) *gorm.DB {
+	return db.Table("chapters").Joins("JOIN works ON works.id = chapters.work_id").Where(access.PublishedChapterCondition)
 }

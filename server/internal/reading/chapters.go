@@ -2,41 +2,55 @@ package reading
 
 import (
 	"context"
-	"strings"
+	"strconv"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"talewick/server/api"
 	"talewick/server/internal/access"
+	"talewick/server/internal/apperror"
+	"talewick/server/internal/cache"
 	"talewick/server/internal/catalog"
 )
 
-// selectChapterWithWork starts a query for one published chapter, joined to its work.
-func selectChapterWithWork(db *gorm.DB, chapterID uuid.UUID) *gorm.DB {
-	return db.Table("chapters").
-		Joins("JOIN works ON works.id = chapters.work_id").
-		Where("chapters.id = ? AND "+access.PublishedChapterCondition, chapterID)
+// encodedChapter is cached for all viewers. Each request checks availability before it uses response.
+type encodedChapter struct {
+	response     api.EncodedJSON
+	availability availabilityByAge
 }
 
 // GetChapter returns the published copy of a chapter, or 304 if the client already has it.
 func (h *Handler) GetChapter(ctx context.Context, request api.GetChapterRequestObject) (api.GetChapterResponseObject, error) {
-	row, err := h.chaptersByIsAdult[access.GetViewer(ctx).IsAdult].Load(ctx, request.ID)
+	chapter, err := cache.Load(h.cache, cache.Key{Kind: "chapter", Name: request.ID.String()}, func() (cache.Item[encodedChapter], error) {
+		return h.readChapter(ctx, request.ID)
+	})
 	if err != nil {
 		return nil, err
 	}
-	if err := access.RequireAvailable(row.availability); err != nil {
+	if err := chapter.availability.requireAvailable(access.GetViewer(ctx)); err != nil {
 		return nil, err
 	}
-
-	etag := `"` + row.chapter.ContentHash + `"`
-	if request.Params.IfNoneMatch != nil && strings.Contains(*request.Params.IfNoneMatch, etag) {
+	if etag := chapter.response.ETag; api.MatchesETag(request.Params.IfNoneMatch, etag) {
 		return api.GetChapter304Response{Headers: api.GetChapter304ResponseHeaders{ETag: etag}}, nil
 	}
-	return api.GetChapter200JSONResponse{
-		Body:    row.chapter,
-		Headers: api.GetChapter200ResponseHeaders{ETag: etag},
-	}, nil
+	return chapter.response, nil
+}
+
+func (h *Handler) readChapter(ctx context.Context, chapterID uuid.UUID) (item cache.Item[encodedChapter], err error) {
+	row, err := h.chapters.Load(ctx, chapterID)
+	if err != nil {
+		return item, err
+	}
+	if row.chapter.ID == uuid.Nil {
+		return item, apperror.NotFound("work")
+	}
+	response, err := api.EncodeJSON(row.chapter)
+	response.ETag = strconv.Quote(row.chapter.ContentHash)
+	return cache.Item[encodedChapter]{
+		Value:     encodedChapter{response: response, availability: row.availability},
+		Tags:      []cache.Tag{cache.TagRow(chapterID), cache.TagRow(row.chapter.WorkID)},
+		ByteCount: len(response.Content),
+	}, err
 }
 
 // ListPublishedChapters returns a page of published copies with their bodies, in reading order.

@@ -4,18 +4,19 @@ package reading
 import (
 	"gorm.io/gorm"
 
+	"talewick/server/internal/cache"
 	"talewick/server/internal/clock"
 )
 
 // Handler implements the operations tagged "reading".
 type Handler struct {
-	db                *gorm.DB
-	clock             clock.Clock
-	chaptersByIsAdult map[bool]*chapterLoader
+	db       *gorm.DB
+	clock    clock.Clock
+	cache    *cache.Cache
+	chapters *chapterLoader
 }
 
 // NewHandler returns a Handler on db.
-func NewHandler(db *gorm.DB, clock clock.Clock) *Handler {
-	loaders := map[bool]*chapterLoader{false: newChapterLoader(db, false), true: newChapterLoader(db, true)}
-	return &Handler{db: db, clock: clock, chaptersByIsAdult: loaders}
+func NewHandler(db *gorm.DB, cache *cache.Cache, clock clock.Clock) *Handler {
+	return &Handler{db: db, clock: clock, cache: cache, chapters: newChapterLoader(db)}
 }

@@ -24,7 +24,7 @@ func (h *Handler) RecordRead(ctx context.Context, request api.RecordReadRequestO
 		AuthorID     uuid.UUID
 		Availability api.Availability
 	}
-	err := selectChapterWithWork(db, request.Body.ChapterID).
+	err := selectChaptersWithWorks(db).Where("chapters.id = ?", request.Body.ChapterID).
 		Select("works.id, works.author_id, " + access.BuildAvailabilityColumn(viewer) + " AS availability").
 		Scan(&work).Error
 	if err != nil {

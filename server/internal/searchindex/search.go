@@ -20,12 +20,12 @@ const (
 	AuthorTable Table = "author_search_documents"
 )
 
-// The first batch exceeds a page, so that a few inaccessible candidates cause no second query.
-const (
-	firstBatchSize  = 28
-	batchSizeFactor = 4
-	maxBatchSize    = 2000
-)
+// selectMatchesSQL is a chain of nested loops, which keeps the candidates' order and stops when the page is full.
+// An ORDER BY would read every class and tier. The table is part of the text, so that the plan has no other.
+const selectMatchesSQL = `
+	SELECT candidates.*, results.*
+	FROM list_search_candidates('%s', ?::text[]::tsquery[], ?, ?, ?, ?) AS candidates, LATERAL (? LIMIT 1) AS results
+	LIMIT ?`
 
 // Position is the keyset of a candidate: results are ordered by class, tier, popularity and id.
 type Position struct {
@@ -37,98 +37,59 @@ type Position struct {
 	HasNameMatch bool
 }
 
-func (position *Position) listTargets() []any {
-	return []any{&position.MatchClass, &position.Tier, &position.Popularity, &position.ID}
-}
-
 // Match is one search result.
 type Match[Row any] struct {
 	Row      Row
 	Position Position
 }
 
-// RowLoader returns the rows, among ids, that the viewer may see.
-type RowLoader[Row any] func(ids []uuid.UUID) (map[uuid.UUID]Row, error)
+// Source turns the documents of a table into results.
+type Source[Row any] struct {
+	Table Table
+	// RowQuery selects the row whose id is candidates.id, or nothing if the viewer may not see it.
+	RowQuery *gorm.DB
+	// ListTargets returns the scan targets of RowQuery's columns.
+	ListTargets func(row *Row) []any
+}
 
 // FindMatches returns up to limit results after the given position, which is nil for the first
 // page. Typos are forgiven only if no accessible name matches the query as typed.
-func FindMatches[Row any](
-	db *gorm.DB, table Table, query Query, after *Position, limit int, loadRows RowLoader[Row],
-) ([]Match[Row], error) {
-	scan := candidateScan[Row]{db: db, table: table, limit: limit, loadRows: loadRows}
-	scan.position = Position{Popularity: math.MaxInt32}
-	if after != nil {
-		scan.position = *after
+func (s Source[Row]) FindMatches(db *gorm.DB, query Query, after *Position, limit int) ([]Match[Row], error) {
+	if after == nil {
+		after = &Position{Popularity: math.MaxInt32}
 	}
-
 	classQueries := formatClassQueries(query)
-	if err := scan.collectMatches(classQueries[:min(typoClass, len(classQueries))]); err != nil {
-		return nil, err
-	}
-	if scan.position.HasNameMatch {
-		return scan.matches, nil
-	}
-	if scan.position.MatchClass < typoClass {
-		scan.position = Position{MatchClass: typoClass, Popularity: math.MaxInt32}
-	}
-	if err := scan.collectMatches(classQueries); err != nil {
-		return nil, err
-	}
-	return scan.matches, nil
-}
-
-// candidateScan reads candidates in ranking order and keeps those that loadRows returns.
-type candidateScan[Row any] struct {
-	db       *gorm.DB
-	table    Table
-	limit    int
-	loadRows RowLoader[Row]
-	position Position
-	matches  []Match[Row]
-}
-
-// collectMatches advances until the scan has limit matches or classQueries has no more candidates.
-func (scan *candidateScan[Row]) collectMatches(classQueries []string) error {
-	batchSize := firstBatchSize
-	for len(scan.matches) < scan.limit && int(scan.position.MatchClass) < len(classQueries) {
-		candidates, err := database.ScanRows(scan.db.Raw(
-			"SELECT * FROM find_search_candidates(?::text::regclass, ?::text[]::tsquery[], ?, ?, ?, ?, ?)",
-			string(scan.table), model.TextArray[string](classQueries),
-			scan.position.MatchClass, scan.position.Tier, scan.position.Popularity, scan.position.ID, batchSize,
-		), (*Position).listTargets)
-		if err != nil {
-			return fmt.Errorf("find candidates in %s: %w", scan.table, err)
-		}
-		if err := scan.appendAccessible(candidates); err != nil {
-			return err
-		}
-		if len(candidates) < batchSize {
-			break
-		}
-		batchSize = min(batchSize*batchSizeFactor, maxBatchSize)
-	}
-	return nil
-}
-
-func (scan *candidateScan[Row]) appendAccessible(candidates []Position) error {
-	if len(candidates) == 0 {
-		return nil
-	}
-	ids := make([]uuid.UUID, len(candidates))
-	for index, candidate := range candidates {
-		ids[index] = candidate.ID
-	}
-	rows, err := scan.loadRows(ids)
+	matches, err := s.readMatches(db, classQueries[:min(typoClass, len(classQueries))], *after, limit)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	for _, candidate := range candidates {
-		row, isAccessible := rows[candidate.ID]
-		candidate.HasNameMatch = scan.position.HasNameMatch || (isAccessible && candidate.MatchClass <= nameClass)
-		scan.position = candidate
-		if isAccessible && len(scan.matches) < scan.limit {
-			scan.matches = append(scan.matches, Match[Row]{Row: row, Position: candidate})
-		}
+	hasNameMatch := after.HasNameMatch || (len(matches) > 0 && matches[0].Position.MatchClass <= nameClass)
+	for index := range matches {
+		matches[index].Position.HasNameMatch = hasNameMatch
 	}
-	return nil
+	if hasNameMatch || len(matches) == limit {
+		return matches, nil
+	}
+
+	if after.MatchClass < typoClass {
+		after = &Position{MatchClass: typoClass, Popularity: math.MaxInt32}
+	}
+	typoMatches, err := s.readMatches(db, classQueries, *after, limit-len(matches))
+	return append(matches, typoMatches...), err
+}
+
+func (s Source[Row]) readMatches(db *gorm.DB, classQueries []string, after Position, limit int) ([]Match[Row], error) {
+	if int(after.MatchClass) >= len(classQueries) {
+		return nil, nil
+	}
+	query := db.Raw(fmt.Sprintf(selectMatchesSQL, s.Table),
+		model.TextArray[string](classQueries), after.MatchClass, after.Tier, after.Popularity, after.ID, s.RowQuery, limit)
+	matches, err := database.ScanRows(query, func(match *Match[Row]) []any {
+		position := &match.Position
+		return append([]any{&position.MatchClass, &position.Tier, &position.Popularity, &position.ID}, s.ListTargets(&match.Row)...)
+	})
+	if err != nil {
+		return nil, fmt.Errorf("find matches in %s: %w", s.Table, err)
+	}
+	return matches, nil
 }

@@ -12,8 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"talewick/server/internal/access"
-	"talewick/server/internal/apperror"
-	"talewick/server/internal/batch"
+	"talewick/server/internal/cache"
 	"talewick/server/internal/clock"
 	"talewick/server/internal/model"
 )
@@ -27,16 +26,14 @@ type Manager struct {
 	clock   clock.Clock
 	secret  []byte
 	parser  *jwt.Parser
-	viewers *batch.Loader[uuid.UUID, access.Viewer]
+	records *cache.Cache
 }
 
 // NewManager returns a manager that signs tokens with secret.
-func NewManager(db *gorm.DB, clock clock.Clock, secret string) *Manager {
+func NewManager(db *gorm.DB, records *cache.Cache, clock clock.Clock, secret string) *Manager {
 	parser := jwt.NewParser(
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now))
-	manager := &Manager{db: db, clock: clock, secret: []byte(secret), parser: parser}
-	manager.viewers = batch.NewLoader(manager.loadViewers)
-	return manager
+	return &Manager{db: db, clock: clock, secret: []byte(secret), parser: parser, records: records}
 }
 
 // Create starts a session in the caller's transaction and returns its token.
@@ -70,16 +67,20 @@ func (m *Manager) PurgeExpired(ctx context.Context) error {
 // Authenticate returns the viewer of token. A database failure is not an unauthenticated
 // error, because the app signs the user out on that.
 func (m *Manager) Authenticate(ctx context.Context, token string) (access.Viewer, error) {
-	sessionID, err := m.parseToken(token)
+	if err := m.records.Synchronize(ctx); err != nil {
+		return access.Viewer{}, err
+	}
+	record, err := cache.Load(m.records, cache.Key{Kind: "session", Name: token}, func() (cache.Item[*record], error) {
+		return m.readRecord(ctx, token)
+	})
 	if err != nil {
-		return access.Viewer{}, apperror.New(apperror.CodeUnauthenticated, "the session token is missing, invalid or expired")
+		return access.Viewer{}, err
 	}
-
-	viewer, err := m.viewers.Load(ctx, sessionID)
-	if err == nil && viewer.SessionID == uuid.Nil {
-		return access.Viewer{}, apperror.New(apperror.CodeUnauthenticated, "the session was revoked")
+	now := m.clock.Now()
+	if !now.Before(record.tokenExpiresAt) {
+		return access.Viewer{}, newInvalidTokenError()
 	}
-	return viewer, err
+	return record.buildViewer(now), nil
 }
 
 func (m *Manager) signToken(sessionID uuid.UUID, expiresAt time.Time) (string, error) {
@@ -91,10 +92,11 @@ func (m *Manager) signToken(sessionID uuid.UUID, expiresAt time.Time) (string, e
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(m.secret)
 }
 
-func (m *Manager) parseToken(token string) (uuid.UUID, error) {
+func (m *Manager) parseToken(token string) (sessionID uuid.UUID, expiresAt time.Time, err error) {
 	var claims jwt.RegisteredClaims
 	if _, err := m.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return m.secret, nil }); err != nil {
-		return uuid.Nil, err
+		return uuid.Nil, time.Time{}, err
 	}
-	return uuid.Parse(claims.ID)
+	sessionID, err = uuid.Parse(claims.ID)
+	return sessionID, claims.ExpiresAt.Time, err
 }

@@ -64,7 +64,7 @@ func (s *Server) CreateAccount() *Client {
 func (s *Server) createClient(accountID uuid.UUID) *Client {
 	s.t.Helper()
 	futureClock := &FakeClock{now: StartTime.AddDate(100, 0, 0)}
-	token, err := session.NewManager(s.DB, futureClock, s.Dependencies.Config.SessionSecret).Create(s.DB, accountID)
+	token, err := session.NewManager(s.DB, s.Instance.Cache, futureClock, s.Dependencies.Config.SessionSecret).Create(s.DB, accountID)
 	require.NoError(s.t, err)
 	return s.NewClient(token)
 }

@@ -15,11 +15,11 @@ export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // Kept above the navigator, which remounts when the account changes.
   const [redirector] = useState(createRedirector);
-  if (!areFontsLoaded && !fontError) return null;
 
+  // The providers read the session and the account's stored data while the fonts load.
   return (
     <AppProviders>
-      <RootNavigator redirector={redirector} />
+      {(areFontsLoaded || fontError) && <RootNavigator redirector={redirector} />}
     </AppProviders>
   );
 }

@@ -30,6 +30,7 @@ export function RootNavigator({ redirector }: { redirector: Redirector }) {
       >
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="(auth)/welcome" options={{ animation: 'fade' }} />
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
       </Stack>
     </ThemeProvider>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { CommonActions, StackActions } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { canOpenRoute, type Redirector, type StackRoute } from '@/lib/session/routeAccess';
@@ -15,7 +15,12 @@ export function RouteGuard({ route, redirector, children }: RouteGuardProps) {
 
   const redirectIfClosed = useEffectEvent(() => {
     const routes = redirector.resolveRoute(route, status);
-    if (routes) navigation.dispatch(CommonActions.reset({ routes }));
+    if (!routes) return;
+    // At launch the tabs are already mounted beneath this route, and a reset would remount them.
+    const [firstRoute] = navigation.getState()?.routes ?? [];
+    const isHomeMounted = firstRoute?.name === routes[0]?.name && !firstRoute?.state;
+    if (isHomeMounted && routes.length === 1) navigation.dispatch(StackActions.popToTop());
+    else navigation.dispatch(CommonActions.reset({ routes }));
   });
 
   useEffect(() => {

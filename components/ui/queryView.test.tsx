@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { IsRestoringProvider } from '@tanstack/react-query';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '@/test/render';
 
@@ -27,6 +28,18 @@ describe('QueryView', () => {
     await renderQuery({});
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('mounts no skeleton while the persisted cache is being read', () => {
+    render(
+      <IsRestoringProvider value>
+        <QueryView query={{ data: undefined, error: null, refetch: jest.fn() }} skeleton={null}>
+          {() => null}
+        </QueryView>
+      </IsRestoringProvider>,
+    );
+
+    expect(screen.queryByRole('progressbar')).toBeNull();
   });
 
   it('retries a failed load', async () => {

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,9 +26,12 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   const isOnline = useIsOnline();
+  const isRestoring = useIsRestoring();
   const refusalCode = getRefusalCode(query.error);
 
   if (refusalCode) return <RefusedState reason={refusalCode} />;
+  // Mounting a skeleton takes longer than reading the persisted cache that would replace it.
+  if (isRestoring && query.data === undefined) return null;
   if (!isOnline && (requiresConnection || query.data === undefined)) return offlineState;
   if (query.data !== undefined) return children(query.data);
   if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;

@@ -98,6 +98,42 @@ it('writes nothing for a refetch that returns equal data', async () => {
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
+describe('after a restart', () => {
+  async function restartWithTwoQueries() {
+    const previousClient = createClient();
+    previousClient.setQueryData(['persisted', 'old'], { title: 'Old' }, { updatedAt: 1 });
+    previousClient.setQueryData(['persisted', 'new'], { title: 'New' }, { updatedAt: 2 });
+    await saveAndRestore(previousClient);
+
+    const queryClient = createClient();
+    // A screen that mounts first changes the order of the cache's queries.
+    queryClient.getQueryCache().build(queryClient, { queryKey: ['persisted', 'old'] });
+    const persistence = createQueryPersistence('first');
+    persistence.enableWrites();
+    const options = { queryClient, ...persistence.options };
+    await persistQueryClientRestore(options);
+    jest.mocked(AsyncStorage.setItem).mockClear();
+    return { queryClient, saveClient: () => persistQueryClientSave(options) };
+  }
+
+  it('does not write back the data that it restored', async () => {
+    const { saveClient } = await restartWithTwoQueries();
+
+    await saveClient();
+
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+  });
+
+  it('stores the removal of a restored query', async () => {
+    const { queryClient, saveClient } = await restartWithTwoQueries();
+    queryClient.removeQueries({ queryKey: ['persisted', 'old'] });
+
+    await saveClient();
+
+    expect((await restoreClient()).getQueryData(['persisted', 'old'])).toBeUndefined();
+  });
+});
+
 it('restores nothing for another account', async () => {
   const queryClient = createClient();
   queryClient.setQueryData(['persisted'], 'work');

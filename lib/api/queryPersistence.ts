@@ -46,13 +46,22 @@ function serializeQueryCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+function collectData(client: PersistedClient): Set<unknown> {
+  return new Set(client.clientState.queries.map(({ state }) => state.data));
+}
+
 /** Most cache events, such as the start of a fetch, change no persisted data and need no write. */
 function skipUnchangedData(persister: Persister): Persister {
-  let persistedData: unknown[] | undefined;
+  let persistedData: Set<unknown> | undefined;
   return {
     ...persister,
+    async restoreClient() {
+      const client = await persister.restoreClient();
+      persistedData = client && collectData(client);
+      return client;
+    },
     persistClient(client) {
-      const data = client.clientState.queries.map(({ state }) => state.data);
+      const data = collectData(client);
       if (shallow(data, persistedData)) return;
       persistedData = data;
       return persister.persistClient(client);

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -18,7 +19,7 @@ type ChapterListRowProps = {
   onSelect: (chapterId: string) => void;
 };
 
-export function ChapterListRow({
+export const ChapterListRow = memo(function ChapterListRow({
   chapter,
   chapterNumber,
   isCurrent,
@@ -61,4 +62,4 @@ export function ChapterListRow({
       {isMarkedRead && <Icon icon={Check} size={18} tint={palette.secondaryText} />}
     </Touchable>
   );
-}
+});

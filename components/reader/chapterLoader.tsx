@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 
 import { StateView } from '@/components/ui/stateView';
 import { useChapterText } from '@/hooks/reader/useChapterText';
@@ -12,7 +12,11 @@ import { ReaderQueryView } from './readerQueryView';
 
 type ChapterLoaderProps = { context: ChapterContext; isListening: boolean; actions: ReaderActions };
 
-export function ChapterLoader({ context, isListening, actions }: ChapterLoaderProps) {
+export const ChapterLoader = memo(function ChapterLoader({
+  context,
+  isListening,
+  actions,
+}: ChapterLoaderProps) {
   const query = useChapterText(context);
   useRecordOpening(context, query.data !== undefined);
 
@@ -44,4 +48,4 @@ export function ChapterLoader({ context, isListening, actions }: ChapterLoaderPr
       )}
     </ReaderQueryView>
   );
-}
+});

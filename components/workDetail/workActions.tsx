@@ -3,7 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Star from 'lucide-react-native/icons/star';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { RateSheet } from '@/components/rating/rateSheet';
@@ -16,7 +16,13 @@ import { DownloadAction } from './downloadAction';
 import { getReportActions } from './reportActions';
 import { WorkActionButton } from './workActionButton';
 
-export function WorkActions({ work, download }: { work: WorkDetail; download: WorkDownload }) {
+export const WorkActions = memo(function WorkActions({
+  work,
+  download,
+}: {
+  work: WorkDetail;
+  download: WorkDownload;
+}) {
   const { isSaved, toggleSaved } = useSaveWork(work);
   const [openSheet, setOpenSheet] = useState<'rate' | 'report' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -56,4 +62,4 @@ export function WorkActions({ work, download }: { work: WorkDetail; download: Wo
       />
     </View>
   );
-}
+});

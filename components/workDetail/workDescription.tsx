@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -14,7 +14,7 @@ import { textVariants } from '@/lib/theme/typography';
 
 const COLLAPSED_LINE_COUNT = 4;
 
-export function WorkDescription({ work }: { work: WorkDetail }) {
+export const WorkDescription = memo(function WorkDescription({ work }: { work: WorkDetail }) {
   const { width, fontScale } = useWindowDimensions();
   // A new key measures the summary again, which may now fit without a More button.
   const layoutKey = [width, fontScale, work.summary].join();
@@ -39,7 +39,7 @@ export function WorkDescription({ work }: { work: WorkDetail }) {
       </ChipRow>
     </View>
   );
-}
+});
 
 function Summary({ work }: { work: WorkDetail }) {
   const { fontScale } = useWindowDimensions();

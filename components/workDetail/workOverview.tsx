@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Languages from 'lucide-react-native/icons/languages';
 import Star from 'lucide-react-native/icons/star';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Cover } from '@/components/cover/cover';
@@ -27,7 +28,7 @@ export function useOverviewCoverWidth(): number {
   return useIsTablet() ? 168 : 122;
 }
 
-export function WorkOverview({ work }: { work: WorkDetail }) {
+export const WorkOverview = memo(function WorkOverview({ work }: { work: WorkDetail }) {
   const coverWidth = useOverviewCoverWidth();
   const isTablet = useIsTablet();
   const { fontScale } = useWindowDimensions();
@@ -72,7 +73,7 @@ export function WorkOverview({ work }: { work: WorkDetail }) {
       </View>
     </View>
   );
-}
+});
 
 function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
   return (

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { FieldMessage } from '@/components/ui/fieldMessage';
 import { ListRow } from '@/components/ui/listRow';
 import { Sheet } from '@/components/ui/sheet';
+import { SyncProgress } from '@/components/write/syncProgress';
 import { useExportWork } from '@/hooks/manuscript/useExportWork';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
@@ -50,6 +51,7 @@ export function ExportSheet({ workId, title, isOpen, onClose }: ExportSheetProps
           onPress={() => exportWork.mutate(format, { onSuccess: onClose })}
         />
       ))}
+      {exportWork.isPending && <SyncProgress workId={workId} />}
       <FieldMessage error={exportWork.error && getErrorMessage(exportWork.error)} />
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirmSheet';
+import { SyncProgress } from '@/components/write/syncProgress';
 import type { ReleasePlan } from '@/hooks/schedule/useReleasePlan';
 import { useScheduleChapters } from '@/hooks/schedule/useScheduleActions';
 import { createCloseHandler } from '@/lib/authoring/createCloseHandler';
@@ -51,7 +52,9 @@ export function ScheduleButton({ workId, plan }: { workId: string; plan: Release
         onConfirm={submit}
         isSubmitting={schedule.isPending}
         error={schedule.error && getReleaseErrorMessage(schedule.error)}
-      />
+      >
+        {schedule.isPending && <SyncProgress workId={workId} />}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useContext, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useContext, useMemo, useState, type ReactNode, type Ref } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedScrollHandler } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import { ChapterRow } from '@/components/write/chapterRow';
 import { useChapterActions } from '@/hooks/authoring/useChapterActions';
 import { SetIsScrolledContext } from '@/hooks/ui/useHeaderScroll';
 import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import type { LocalChapter, LocalWork } from '@/lib/sync/types';
 import { SCREEN_PADDING } from '@/lib/theme/metrics';
 
@@ -37,6 +38,8 @@ export function ChapterList({
   const insets = useScreenInsets();
   const actions = useChapterActions(work, onSelectChapter);
   const [menu, setMenu] = useState({ isOpen: false, chapterId: null as string | null });
+  const selectChapter = useStableCallback(onSelectChapter);
+  const openMenu = useCallback((chapterId: string) => setMenu({ isOpen: true, chapterId }), []);
   // Only vertical movement drags, which leaves the sideways swipe to back navigation.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
   const setIsScrolled = useContext(SetIsScrolledContext);
@@ -63,8 +66,8 @@ export function ChapterList({
             chapter={item}
             index={index}
             isSelected={item.id === selectedChapterId}
-            onPress={() => onSelectChapter(item.id)}
-            onOpenMenu={() => setMenu({ isOpen: true, chapterId: item.id })}
+            onSelect={selectChapter}
+            onOpenMenu={openMenu}
           />
         )}
         ListHeaderComponent={

@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -19,8 +20,8 @@ type ChapterRowProps = {
   chapter: LocalChapter;
   index: number;
   isSelected: boolean;
-  onPress(): void;
-  onOpenMenu(): void;
+  onSelect(chapterId: string): void;
+  onOpenMenu(chapterId: string): void;
 };
 
 function getChapterBadge(chapter: LocalChapter): BadgeProps {
@@ -33,7 +34,13 @@ function getChapterBadge(chapter: LocalChapter): BadgeProps {
   return chapter.published ? { label: 'Published', tone: 'success' } : { label: 'Draft' };
 }
 
-export function ChapterRow({ chapter, index, isSelected, onPress, onOpenMenu }: ChapterRowProps) {
+export const ChapterRow = memo(function ChapterRow({
+  chapter,
+  index,
+  isSelected,
+  onSelect,
+  onOpenMenu,
+}: ChapterRowProps) {
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const title = formatChapterTitle(chapter.title, index + 1);
@@ -55,7 +62,7 @@ export function ChapterRow({ chapter, index, isSelected, onPress, onOpenMenu }: 
       <Touchable
         aria-current={isSelected}
         accessibilityState={{ selected: isSelected }}
-        onPress={onPress}
+        onPress={() => onSelect(chapter.id)}
         onLongPress={startDrag}
         className="min-h-[60px] flex-1 flex-row items-center gap-3 py-2"
       >
@@ -71,9 +78,9 @@ export function ChapterRow({ chapter, index, isSelected, onPress, onOpenMenu }: 
         icon={EllipsisVertical}
         size={18}
         label={`Options for ${title}`}
-        onPress={onOpenMenu}
+        onPress={() => onOpenMenu(chapter.id)}
         className="self-center"
       />
     </View>
   );
-}
+});

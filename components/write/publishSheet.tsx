@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import { FieldMessage } from '@/components/ui/fieldMessage';
 import { ListSheet } from '@/components/ui/listSheet';
 import { Text } from '@/components/ui/text';
+import { SyncProgress } from '@/components/write/syncProgress';
 import { useChapterSelection } from '@/hooks/authoring/useChapterSelection';
 import { usePublishWork } from '@/hooks/authoring/useWorkPublishing';
 import { getErrorMessage } from '@/lib/api/errorMessage';
@@ -57,7 +58,7 @@ export function PublishSheet({ work, isOpen, onClose }: PublishSheetProps) {
           chapter={item}
           index={index}
           isSelected={selectedIds.has(item.id)}
-          onToggle={() => toggleChapter(item.id)}
+          onToggle={toggleChapter}
         />
       )}
       footer={
@@ -73,6 +74,7 @@ export function PublishSheet({ work, isOpen, onClose }: PublishSheetProps) {
             onChange={setHasRights}
             className="mb-2 rounded-card bg-sunken px-3.5"
           />
+          {publication.isPending && <SyncProgress workId={work.id} />}
           <FieldMessage error={getError()} />
           <Button
             label={
@@ -93,10 +95,15 @@ type ChapterCheckboxProps = {
   chapter: LocalChapter;
   index: number;
   isSelected: boolean;
-  onToggle(): void;
+  onToggle(chapterId: string): void;
 };
 
-function ChapterCheckbox({ chapter, index, isSelected, onToggle }: ChapterCheckboxProps) {
+const ChapterCheckbox = memo(function ChapterCheckbox({
+  chapter,
+  index,
+  isSelected,
+  onToggle,
+}: ChapterCheckboxProps) {
   const note = chapter.published ? 'Goes out as last published' : getReleaseBlocker(chapter);
   return (
     <Checkbox
@@ -104,7 +111,7 @@ function ChapterCheckbox({ chapter, index, isSelected, onToggle }: ChapterCheckb
       description={note ?? undefined}
       isChecked={isSelected || chapter.published}
       disabled={note !== null}
-      onChange={onToggle}
+      onChange={() => onToggle(chapter.id)}
     />
   );
-}
+});

@@ -162,6 +162,20 @@ describe('publishing', () => {
     expect(getServerWork()).toMatchObject({ title: 'Ash', visibility: 'published' });
   });
 
+  it('counts the chapters that have to sync first', async () => {
+    const { server } = await openWork();
+    server.api.on('put', '/chapters/{id}', () => new Promise(() => {}));
+    await pressButton('Add chapter');
+    await screen.findByLabelText('Chapter text');
+    await pressButton('Back');
+
+    await pressButton('Publish');
+    await toggleCheckbox(RIGHTS_LABEL);
+    await pressButton('Publish 1 chapter');
+
+    expect(await screen.findByText('Syncing your text first: 1 chapter left.')).toBeOnTheScreen();
+  });
+
   it('keeps the choices and shows the error when it fails', async () => {
     const { server } = await openWork();
     const problem = createProblem('service_unavailable');

@@ -2,7 +2,7 @@ import type { App } from '../support/app';
 import { backend } from '../support/backend';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scene';
-import { chooseOption, getButton, pickCoverPhoto } from '../support/workEditor';
+import { chooseOption, getButton, pickCoverPhoto, writeChapter } from '../support/workEditor';
 
 const buildBody = (wordCount: number) => 'orchard '.repeat(wordCount);
 
@@ -101,6 +101,16 @@ defineScene('work-editor-errors', async ({ app, page }) => {
   await openWork(app, { ...emptyFields, chapters: [] });
   await getButton(page, 'Publish').click();
   await expect(page.getByText('Give your work a title.')).toBeVisible();
+});
+
+defineScene('work-editor-publish-syncing', async ({ app, page }) => {
+  await app.holdRequests('/chapters/*');
+  await openWork(app, {});
+  await writeChapter(page, '4. Grafts', buildBody(40));
+  await getButton(page, 'Publish').click();
+  await page.getByRole('checkbox', { name: 'I hold the rights' }).click();
+  await getButton(page, 'Publish 1 chapter').click();
+  await expect(page.getByText('Syncing your text first')).toBeVisible();
 });
 
 defineScene('work-editor-published', async ({ app, page }) => {

@@ -1,13 +1,15 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 export function useChapterSelection(getInitialIds: () => string[]) {
   const [selectedIds, setSelectedIds] = useState(() => new Set(getInitialIds()));
 
-  function toggleChapter(chapterId: string) {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(chapterId)) nextIds.add(chapterId);
-    setSelectedIds(nextIds);
-  }
+  const toggleChapter = useCallback((chapterId: string) => {
+    setSelectedIds((currentIds) => {
+      const nextIds = new Set(currentIds);
+      if (!nextIds.delete(chapterId)) nextIds.add(chapterId);
+      return nextIds;
+    });
+  }, []);
 
   return { selectedIds, setSelectedIds, toggleChapter };
 }

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useLoadStatus } from '@/hooks/authoring/useLocalWorks';
@@ -6,8 +7,8 @@ import { useSync } from '@/providers/syncProvider';
 /** One of the author's works, with unsynced changes applied. A work in the trash is `missing`. */
 export function useLocalWork(workId: string) {
   const engine = useSync();
-  const storedWork = useStore(engine.localWorks.store, ({ works }) =>
-    works.find(({ id }) => id === workId),
+  const storedWork = useSyncExternalStore(engine.subscribeToLocalWorks, () =>
+    engine.localWorks.store.getState().works.find(({ id }) => id === workId),
   );
   const blankWork = useStore(engine.blankWork.store, ({ work }) =>
     work?.id === workId ? work : undefined,

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { SyncEngineState } from '@/lib/sync/syncEngine';
@@ -26,6 +27,10 @@ export function useLoadStatus(hasResult: boolean) {
 
 /** The author's works, most recently changed first, with unsynced changes applied. */
 export function useLocalWorks() {
-  const works = useStore(useSync().localWorks.store, (state) => state.works);
+  const { localWorks, subscribeToLocalWorks } = useSync();
+  const works = useSyncExternalStore(
+    subscribeToLocalWorks,
+    () => localWorks.store.getState().works,
+  );
   return { works, ...useLoadStatus(works.length > 0) };
 }

@@ -14,7 +14,7 @@ export function useOpenChapter(work: LocalWork | undefined, chapterId: string): 
 
   if (work && chapter) {
     const current = { work, chapter, isInTrash: false };
-    if (lastKnown?.chapter !== chapter) setLastKnown(current);
+    if (lastKnown?.work !== work || lastKnown.chapter !== chapter) setLastKnown(current);
     return current;
   }
   return lastKnown?.chapter.id === chapterId ? { ...lastKnown, isInTrash: true } : null;

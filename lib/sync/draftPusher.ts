@@ -25,6 +25,8 @@ function isPushable({ hasConflict, problem }: DraftSummary) {
 export function createDraftPusher(context: SyncContext, options: Options) {
   const { api, database, drafts } = context;
   const scheduler = createRetryScheduler({ canRun: context.canSend, runTask: pushWorkDrafts });
+  /** The works whose running push has more drafts behind it. */
+  const backlogWorkIds = new Set<string>();
 
   /** An unacknowledged push is resent unchanged, before any newer text. */
   async function preparePush(chapterId: string): Promise<PendingPush | null> {
@@ -96,14 +98,17 @@ export function createDraftPusher(context: SyncContext, options: Options) {
       .filter((draft) => draft.workId === workId && draft.problem !== 'unreadable');
     const serverErrors: unknown[] = [];
 
-    for (const draft of sortByCreationOrder(workDrafts)) {
+    for (const [index, draft] of sortByCreationOrder(workDrafts).entries()) {
       // The server appends new chapters, so they must be pushed in creationOrder.
       if (draft.baseRevision === 0 && serverErrors.length > 0) continue;
+      if (index < workDrafts.length - 1) backlogWorkIds.add(workId);
       try {
         await pushChapter(draft);
       } catch (error) {
         if (!isServerError(error)) throw error;
         serverErrors.push(error);
+      } finally {
+        backlogWorkIds.delete(workId);
       }
     }
     if (serverErrors.length > 0) throw serverErrors[0];
@@ -113,6 +118,7 @@ export function createDraftPusher(context: SyncContext, options: Options) {
     pushNow: scheduler.runNow,
     requestPush: scheduler.requestRun,
     resetBackoff: scheduler.resetBackoff,
+    hasBacklog: () => backlogWorkIds.size > 0,
     requestPushAll() {
       for (const { workId } of drafts.getSummaries()) scheduler.requestRun(workId);
     },

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
@@ -21,7 +22,7 @@ function isSameSources(first: WorkSources, second: WorkSources) {
   );
 }
 
-/** What the screens show: newest first, and an unchanged work keeps its identity. */
+/** What the screens show: newest first, and an unchanged work or chapter keeps its identity. */
 export function createLocalWorksStore({ syncedWorks, drafts, queue }: Options) {
   const store = createStore<{ works: LocalWork[] }>(() => ({ works: [] }));
   let builtWorks = new Map<string, BuiltWork>();
@@ -50,7 +51,7 @@ export function createLocalWorksStore({ syncedWorks, drafts, queue }: Options) {
   function buildIfChanged(sources: WorkSources): BuiltWork {
     const previous = builtWorks.get(sources.workId);
     if (previous && isSameSources(previous.sources, sources)) return previous;
-    return { sources, work: buildLocalWork(sources) };
+    return { sources, work: replaceEqualDeep(previous?.work, buildLocalWork(sources)) };
   }
 
   function updateWorks() {

@@ -253,3 +253,17 @@ describe('accounts', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 });
+
+it('keeps the identity of an unchanged chapter, so that its row does not render again', async () => {
+  const server = createFakeAuthoringServer();
+  const { workId, chapterId } = server.addWork({ chapters: [{}, {}] });
+  const { engine } = await startDevice(server);
+  const getSecondChapter = () => engine.localWorks.getWork(workId)!.chapters[1];
+  const expectedChapter = getSecondChapter();
+
+  const session = await engine.openSession({ workId, chapterId });
+  session.setText({ body: 'Edited.' });
+  await session.close();
+
+  expect(getSecondChapter()).toBe(expectedChapter);
+});

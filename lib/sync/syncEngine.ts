@@ -10,6 +10,7 @@ import { createDraftSessions } from '@/lib/sync/draftSessions';
 import { createDraftStore } from '@/lib/sync/draftStore';
 import { createKeyedMutex } from '@/lib/sync/keyedMutex';
 import { createLocalWorksStore } from '@/lib/sync/localWorksStore';
+import { createLocalWorksSubscription } from '@/lib/sync/localWorksSubscription';
 import { createPublishing } from '@/lib/sync/publishing';
 import { createRetryScheduler } from '@/lib/sync/retryScheduler';
 import { createSyncApi } from '@/lib/sync/syncApi';
@@ -195,6 +196,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     drafts,
     syncedTexts,
     localWorks,
+    subscribeToLocalWorks: createLocalWorksSubscription({ localWorks, pusher, queue }),
     blankWork,
     works,
     publishing,

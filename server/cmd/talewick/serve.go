@@ -21,8 +21,9 @@ import (
 )
 
 const (
-	defaultGCPercent        = 800
-	defaultMemoryLimitBytes = 128 << 20
+	defaultGCPercent = 800
+	// The default memory limit is this much plus the cache.
+	baseMemoryMegabytes = 80
 )
 
 func serve(ctx context.Context) error {
@@ -30,7 +31,7 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	tuneGarbageCollector()
+	tuneGarbageCollector(config.Server.CacheMegabytes)
 
 	deps := httpserver.Dependencies{
 		Config:   config.Server,
@@ -73,13 +74,13 @@ func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
 	l.logger.DebugContext(ctx, fmt.Sprintf(format, args...))
 }
 
-// tuneGarbageCollector collects less often than Go's default, because the live heap is a few megabytes
-// and each request allocates a chapter. The soft limit bounds the cost in memory.
-func tuneGarbageCollector() {
+// tuneGarbageCollector collects less often than Go's default, because the live heap is small
+// and each save allocates a chapter. The soft limit bounds the cost in memory.
+func tuneGarbageCollector(cacheMegabytes uint16) {
 	if os.Getenv("GOGC") == "" {
 		debug.SetGCPercent(defaultGCPercent)
 	}
 	if os.Getenv("GOMEMLIMIT") == "" {
-		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+		debug.SetMemoryLimit((baseMemoryMegabytes + int64(cacheMegabytes)) << 20)
 	}
 }

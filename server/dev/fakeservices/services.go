@@ -43,6 +43,7 @@ func Start(clock clock.Clock, coverDirectory string, mailOutput io.Writer) (*Ser
 			SessionSecret:          "development-only-session-secret-0",
 			AuthRequestsPerMinute:  math.MaxInt,
 			WriteRequestsPerMinute: math.MaxInt,
+			CacheMegabytes:         48,
 			Operator: config.Operator{
 				Name:         "Talewick Development",
 				Address:      "1 Loopback Lane, Localhost",

@@ -25,6 +25,7 @@ func (c *check) record(err error) {
 type checks struct {
 	statuses, probes, sessions, pushes, publications, covers, readerWrites, takedowns *check
 	counters, schedules, redisLatencies, redisSchedules, redisNotices, liveEvents     *check
+	caches                                                                            *check
 	// all is in the order of the report.
 	all []*check
 }
@@ -43,6 +44,7 @@ func newChecks() *checks {
 	c.covers = addCheck("Covers are stored")
 	c.readerWrites = addCheck("Reads, saves, ratings and progress are stored")
 	c.takedowns = addCheck("Takedowns are stored and their notices kept")
+	c.caches = addCheck("No instance serves a chapter after its takedown")
 	c.counters = addCheck("Counters equal their rows")
 	c.schedules = addCheck("Scheduled chapters are published once")
 	c.redisLatencies = addCheck("Routes stay fast in Redis faults")

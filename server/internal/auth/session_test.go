@@ -43,6 +43,16 @@ func TestSessionExpiresWithoutRenewal(t *testing.T) {
 	requireSignedOut(client)
 }
 
+func TestCachedTokenExpires(t *testing.T) {
+	server := testutil.NewServer(t)
+	client := signInAgain(server, server.CreateUser())
+	client.Get("/me").RequireStatus(http.StatusOK)
+
+	server.Clock.Advance(session.Lifetime)
+
+	requireSignedOut(client)
+}
+
 func TestRenewedSessionOutlivesItsFirstToken(t *testing.T) {
 	server := testutil.NewServer(t)
 	client := signInAgain(server, server.CreateUser())

@@ -19,7 +19,6 @@ import (
 const PurgeChangesSweep = "purge_changes"
 
 const (
-	maxByteCount = 48 << 20
 	// entryOverheadBytes estimates an entry's bookkeeping and the fixed-size part of its value.
 	entryOverheadBytes = 600
 	entryLifetime      = 10 * time.Minute
@@ -46,20 +45,22 @@ type entry struct {
 
 // Cache belongs to one instance.
 type Cache struct {
-	db       *gorm.DB
-	entries  *otter.Cache[Key, entry]
-	versions *tagVersions
-	logReads *batch.Loader[struct{}, struct{}]
-	lookups  *prometheus.CounterVec
+	db        *gorm.DB
+	isEnabled bool
+	entries   *otter.Cache[Key, entry]
+	versions  *tagVersions
+	logReads  *batch.Loader[struct{}, struct{}]
+	lookups   *prometheus.CounterVec
 }
 
-// New returns an empty cache of db.
-func New(db *gorm.DB, metrics prometheus.Registerer) *Cache {
+// New returns an empty cache of db. With maxMegabytes 0 it stores nothing.
+func New(db *gorm.DB, maxMegabytes uint16, metrics prometheus.Registerer) *Cache {
 	reader := &changeReader{db: db, versions: newTagVersions()}
 	return &Cache{
-		db: db,
+		db:        db,
+		isEnabled: maxMegabytes > 0,
 		entries: otter.Must(&otter.Options[Key, entry]{
-			MaximumWeight:    maxByteCount,
+			MaximumWeight:    uint64(max(maxMegabytes, 1)) << 20,
 			Weigher:          weighEntry,
 			ExpiryCalculator: otter.ExpiryWriting[Key, entry](entryLifetime),
 		}),
@@ -102,7 +103,7 @@ func Load[V any](c *Cache, key Key, read func() (Item[V], error)) (V, error) {
 	// The version is taken first, so that a change which commits during the read outdates the entry.
 	version := c.versions.current.Load()
 	item, err := read()
-	if err == nil {
+	if err == nil && c.isEnabled {
 		c.entries.Set(key, entry{value: item.Value, slots: c.versions.listSlots(item.Tags), version: version, byteCount: item.ByteCount})
 	}
 	return item.Value, err

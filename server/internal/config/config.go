@@ -36,6 +36,7 @@ type Server struct {
 	SessionSecret          string   `env:"SESSION_SECRET,notEmpty"`
 	AuthRequestsPerMinute  int      `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"30"`
 	WriteRequestsPerMinute int      `env:"WRITE_REQUESTS_PER_MINUTE" envDefault:"1200"`
+	CacheMegabytes         uint16   `env:"CACHE_MEGABYTES" envDefault:"48"`
 	Operator               Operator
 	AppLinks               AppLinks
 }

@@ -22,6 +22,18 @@ func TestWriteDuringDatabaseOutageAnswersUnavailable(t *testing.T) {
 	response.RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 }
 
+func TestCachedChapterIsNotServedDuringDatabaseOutage(t *testing.T) {
+	server := testutil.NewServer(t)
+	reader := server.CreateUser()
+	_, chapter := server.CreatePublishedWork(server.CreateUser())
+	reader.Get("/chapters/" + chapter.ID.String()).RequireStatus(http.StatusOK)
+	stopDatabase(t, server)
+
+	response := reader.Get("/chapters/" + chapter.ID.String())
+
+	response.RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+}
+
 func TestSignInCodeIsNotRejectedDuringDatabaseOutage(t *testing.T) {
 	server := testutil.NewServer(t)
 	stopDatabase(t, server)

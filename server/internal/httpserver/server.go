@@ -51,7 +51,7 @@ func New(deps Dependencies) (*Server, error) {
 		return nil, err
 	}
 	metrics := prometheus.NewRegistry()
-	queryCache := cache.New(deps.DB, metrics)
+	queryCache := cache.New(deps.DB, deps.Config.CacheMegabytes, metrics)
 	server := &Server{
 		Cache:    queryCache,
 		Sessions: session.NewManager(deps.DB, queryCache, deps.Clock, deps.Config.SessionSecret),

@@ -95,3 +95,13 @@ func TestOtherContentTypeIsRefused(t *testing.T) {
 
 	user.Do(request).RequireProblem(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedMediaType)
 }
+
+func TestValidationLeavesUploadUnread(t *testing.T) {
+	body := strings.NewReader("--boundary\r\nnot a header\r\n\r\n" + strings.Repeat("x", 1<<20))
+	request := httptest.NewRequest(http.MethodPost, "/covers", body)
+	request.Header.Set("Content-Type", "multipart/form-data; boundary=boundary")
+
+	testutil.NewServer(t).CreateUser().Do(request).RequireStatus(http.StatusBadRequest)
+
+	assert.Positive(t, body.Len())
+}

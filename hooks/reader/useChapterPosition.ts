@@ -72,6 +72,8 @@ export function useChapterPosition({ context, paragraphs, onUserScroll, onOpenCh
     // Reopening the saved chapter writes nothing, so it cannot override another device's progress.
     if (opening.progress?.chapterId === chapter.id) return;
     recordPosition(context, toTextPosition(paragraphs, opening.position));
+    // The next chapter reads the progress while it renders, before this one's unmount would save it.
+    recordPosition.flush();
   });
   useEffect(() => saveOpening(), []);
 

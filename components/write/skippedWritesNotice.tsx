@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useSkippedWrites } from '@/hooks/sync/useSkippedWrites';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { formatCount } from '@/lib/format/numbers';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/metrics';
 
 export function SkippedWritesNotice() {
   const { skippedCount, removal } = useSkippedWrites();
@@ -17,8 +18,16 @@ export function SkippedWritesNotice() {
   return (
     <>
       <Card className="mx-5 mb-2 mt-1 px-3.5 pb-0 pt-3">
-        <Text weight="semibold">{`${changes} on this device can’t be synced.`}</Text>
-        <Text variant="caption" color="textSecondary" className="mt-1">
+        <Text
+          weight="semibold"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >{`${changes} on this device can’t be synced.`}</Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="mt-1"
+        >
           Your chapters’ text is safe, but publishing is paused. Restart Talewick to try again.
         </Text>
         <Button

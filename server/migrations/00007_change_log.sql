@@ -1,6 +1,6 @@
 -- +goose Up
 
--- Triggers append a tag for each change that can outdate a cached value, and every instance reads the new tags
+-- Triggers append a tag for each change that can invalidate a cached value, and every instance reads the new tags
 -- before it answers a request. internal/cache/tags.go builds the same tags. Writers only insert, so they never
 -- wait for each other here.
 CREATE TABLE change_log (
@@ -9,6 +9,13 @@ CREATE TABLE change_log (
     created_at     timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX change_log_transaction_id_idx ON change_log (transaction_id);
+
+-- Transaction ids can repeat after crash recovery or a failover. Both empty an unlogged table, which the instances notice.
+CREATE UNLOGGED TABLE change_log_epoch (
+    is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
+    id          uuid NOT NULL DEFAULT gen_random_uuid()
+);
+INSERT INTO change_log_epoch DEFAULT VALUES;
 
 -- Returns the tags of the transactions that have committed since previous_snapshot: those that started after it, and
 -- those that were in progress. The table's size changes faster than its statistics, so the plan must not rely on them.
@@ -25,7 +32,7 @@ BEGIN
 END $$;
 -- +goose StatementEnd
 
--- A tag holds only the end of an id, so that the log keeps no trace of a deleted account.
+-- A tag holds only the end of an id, so that the log does not keep the id of a deleted account.
 CREATE FUNCTION tag_row(id uuid) RETURNS text LANGUAGE sql IMMUTABLE RETURN right(id::text, 6);
 
 -- +goose StatementBegin
@@ -35,13 +42,6 @@ BEGIN
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER log_row_change AFTER UPDATE OR DELETE ON sessions FOR EACH ROW EXECUTE FUNCTION log_row_change();
-CREATE TRIGGER log_row_change AFTER UPDATE OR DELETE ON users FOR EACH ROW EXECUTE FUNCTION log_row_change();
-CREATE TRIGGER log_row_change AFTER UPDATE OR DELETE ON works FOR EACH ROW EXECUTE FUNCTION log_row_change();
--- A push changes the working copy only, which is never cached.
-CREATE TRIGGER log_row_change AFTER DELETE OR UPDATE OF
-    work_id, published, published_title, published_body, published_word_count, published_hash, deleted_at
-    ON chapters FOR EACH ROW EXECUTE FUNCTION log_row_change();
 
 -- A session from before onboarding knows its account's id only.
 -- +goose StatementBegin
@@ -51,7 +51,6 @@ BEGIN
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER log_onboarding AFTER INSERT ON users FOR EACH ROW EXECUTE FUNCTION log_onboarding();
 
 -- +goose StatementBegin
 CREATE FUNCTION log_block_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -60,18 +59,17 @@ BEGIN
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER log_block_change AFTER INSERT OR DELETE ON author_blocks FOR EACH ROW EXECUTE FUNCTION log_block_change();
 
--- A work's row tag outdates the pages that show it. These tags also outdate the pages that it may enter: listing:LANGUAGE
+-- A work's row tag invalidates the pages that show it. These tags also invalidate the pages that it may enter: listing:LANGUAGE
 -- all of them, and release:LANGUAGE those of Recently updated. A column that is added later counts as a filter.
 -- +goose StatementBegin
 CREATE FUNCTION log_listing_change() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-    unfiltered_columns CONSTANT text[] := '{rating_sum, rating_count, rating_histogram, save_count, updated_at,
+    non_filter_columns CONSTANT text[] := '{rating_sum, rating_count, rating_histogram, save_count, updated_at,
         published_word_count, published_chapter_count, last_chapter_published_at}';
 BEGIN
-    IF (to_jsonb(OLD) - unfiltered_columns, OLD.published_chapter_count > 0)
-        IS DISTINCT FROM (to_jsonb(NEW) - unfiltered_columns, NEW.published_chapter_count > 0) THEN
+    IF (to_jsonb(OLD) - non_filter_columns, OLD.published_chapter_count > 0)
+        IS DISTINCT FROM (to_jsonb(NEW) - non_filter_columns, NEW.published_chapter_count > 0) THEN
         INSERT INTO change_log (tag) VALUES ('listing:' || NEW.language);
     ELSIF OLD.last_chapter_published_at IS DISTINCT FROM NEW.last_chapter_published_at THEN
         INSERT INTO change_log (tag) VALUES ('release:' || NEW.language);
@@ -79,24 +77,16 @@ BEGIN
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER log_listing_change AFTER INSERT OR UPDATE ON works
-    FOR EACH ROW WHEN (NEW.visibility = 'published') EXECUTE FUNCTION log_listing_change();
 
--- A document also changes without its work: with the author's name, and when ranks are refreshed.
+-- Logs the trigger's argument.
 -- +goose StatementBegin
-CREATE FUNCTION log_search_change() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION log_tag() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO change_log (tag)
-    SELECT DISTINCT 'listing:' || work.language FROM changed_documents,
-        LATERAL (SELECT language FROM works WHERE id = changed_documents.id AND visibility = 'published' LIMIT 1) AS work;
+    INSERT INTO change_log (tag) VALUES (TG_ARGV[0]);
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER log_search_insert AFTER INSERT ON work_search_documents
-    REFERENCING NEW TABLE AS changed_documents FOR EACH STATEMENT EXECUTE FUNCTION log_search_change();
-CREATE TRIGGER log_search_update AFTER UPDATE ON work_search_documents
-    REFERENCING NEW TABLE AS changed_documents FOR EACH STATEMENT EXECUTE FUNCTION log_search_change();
 
 -- +goose Down
-DROP FUNCTION log_search_change, log_listing_change, log_block_change, log_onboarding, log_row_change, tag_row, list_changed_tags CASCADE;
-DROP TABLE change_log;
+DROP FUNCTION log_tag, log_listing_change, log_block_change, log_onboarding, log_row_change, tag_row, list_changed_tags CASCADE;
+DROP TABLE change_log_epoch, change_log;

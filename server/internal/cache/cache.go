@@ -1,4 +1,4 @@
-// Package cache keeps query results in the instance's memory without ever serving an outdated one.
+// Package cache keeps query results in the instance's memory and invalidates them as soon as their data changes.
 // Triggers log each change in PostgreSQL, and a request reads that log before it uses the cache.
 package cache
 
@@ -84,7 +84,7 @@ func (c *Cache) Sweeps() []jobs.Sweep {
 	return []jobs.Sweep{{Name: PurgeChangesSweep, Interval: 5 * time.Minute, Run: func(ctx context.Context) error { return purgeChanges(ctx, c.db) }}}
 }
 
-// Synchronize outdates the values that any transaction changed before the call. Concurrent calls share one query.
+// Synchronize invalidates the values that any transaction changed before the call. Concurrent calls share one query.
 // Authenticating a session calls it, so the handler of a signed-in request does not.
 func (c *Cache) Synchronize(ctx context.Context) error {
 	_, err := c.logReads.Load(ctx, struct{}{})
@@ -100,11 +100,12 @@ func Load[V any](c *Cache, key Key, read func() (Item[V], error)) (V, error) {
 	}
 	c.lookups.WithLabelValues(key.Kind, "miss").Inc()
 
-	// The version is taken first, so that a change which commits during the read outdates the entry.
+	// The version is taken first, so that a change which commits during the read invalidates the entry.
 	version := c.versions.current.Load()
 	item, err := read()
 	if err == nil && c.isEnabled {
-		c.entries.Set(key, entry{value: item.Value, slots: c.versions.listSlots(item.Tags), version: version, byteCount: item.ByteCount})
+		slots := c.versions.listSlots(append(item.Tags, tagAll))
+		c.entries.Set(key, entry{value: item.Value, slots: slots, version: version, byteCount: item.ByteCount})
 	}
 	return item.Value, err
 }

@@ -56,7 +56,7 @@ func TestUnchangedValueIsReadOnce(t *testing.T) {
 	assert.Equal(t, 1, counter.loadValue())
 }
 
-func TestChangeOutdatesValueOnce(t *testing.T) {
+func TestChangeInvalidatesValueOnce(t *testing.T) {
 	counter := newCounter(t, 1)
 	counter.loadValue()
 
@@ -74,7 +74,7 @@ func TestChangeOfAnotherTagKeepsValue(t *testing.T) {
 	assert.Equal(t, 1, counter.loadValue())
 }
 
-func TestChangeThatCommitsAfterALaterTransactionOutdatesValue(t *testing.T) {
+func TestChangeThatCommitsAfterALaterTransactionInvalidatesValue(t *testing.T) {
 	counter := newCounter(t, 1)
 	earlier := counter.db.Begin()
 	logChange(t, earlier, "counter")
@@ -86,7 +86,7 @@ func TestChangeThatCommitsAfterALaterTransactionOutdatesValue(t *testing.T) {
 	assert.Equal(t, 2, counter.loadValue())
 }
 
-func TestChangeThatAnotherRequestSeesDuringTheReadOutdatesValue(t *testing.T) {
+func TestChangeThatAnotherRequestSeesDuringTheReadInvalidatesValue(t *testing.T) {
 	counter := newCounter(t, 1)
 	counter.onRead = func() {
 		logChange(t, counter.db, "counter")
@@ -98,13 +98,32 @@ func TestChangeThatAnotherRequestSeesDuringTheReadOutdatesValue(t *testing.T) {
 	assert.Equal(t, 2, counter.loadValue())
 }
 
-func TestMoreChangesThanOneReadHoldsOutdateEveryValue(t *testing.T) {
+func TestMoreChangesThanOneReadHoldsInvalidateEveryValue(t *testing.T) {
 	counter := newCounter(t, 1)
 	counter.loadValue()
 
 	require.NoError(t, counter.db.Exec("INSERT INTO change_log (tag) SELECT 'other' FROM generate_series(1, 10000)").Error)
 
 	assert.Equal(t, 2, counter.loadValue())
+}
+
+// Crash recovery empties the epoch table, and another instance can refill it before this one reads the log.
+func TestNewEpochInvalidatesEveryValue(t *testing.T) {
+	counter := newCounter(t, 1)
+	counter.loadValue()
+
+	require.NoError(t, counter.db.Exec("TRUNCATE change_log_epoch; INSERT INTO change_log_epoch DEFAULT VALUES").Error)
+
+	assert.Equal(t, 2, counter.loadValue())
+}
+
+func TestCachingResumesAfterTheEpochIsLost(t *testing.T) {
+	counter := newCounter(t, 1)
+	counter.loadValue()
+
+	require.NoError(t, counter.db.Exec("TRUNCATE change_log_epoch").Error)
+
+	assert.Equal(t, []int{2, 3, 3}, []int{counter.loadValue(), counter.loadValue(), counter.loadValue()})
 }
 
 func TestErrorIsNotCached(t *testing.T) {

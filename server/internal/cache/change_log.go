@@ -8,47 +8,53 @@ import (
 
 	"gorm.io/gorm"
 
+	"talewick/server/internal/database"
 	"talewick/server/internal/model"
 )
 
 const (
 	// maxTagCount bounds one read of the log. An instance that is further behind discards its whole cache.
 	maxTagCount = 10_000
-	// changeRetention far exceeds entryLifetime, so an instance that missed a purged change has no entry from before it.
+	// changeRetention far exceeds entryLifetime plus the duration of a transaction, so an instance that missed
+	// a purged change has no entry from before it.
 	changeRetention = time.Hour
 )
 
-// Both values come from the statement's one snapshot, so no commit falls between two reads.
-const readChangesSQL = "SELECT pg_current_snapshot()::text, pg_postmaster_start_time(), list_changed_tags(?::text::pg_snapshot, ?)"
+// The snapshot is the one that the statement reads the log with, so no commit falls between two reads.
+// A restored dump keeps the epoch's id, but is in another database or on a server with another start time.
+const readChangesSQL = `
+	SELECT pg_current_snapshot()::text, list_changed_tags(?::text::pg_snapshot, ?),
+		(SELECT concat(id, tableoid, pg_postmaster_start_time()) FROM change_log_epoch LIMIT 1)`
 
 // changeReader follows the change_log table. One goroutine at a time may use it.
 type changeReader struct {
 	db       *gorm.DB
 	versions *tagVersions
-	// snapshot and serverStartTime are those of the previous read.
-	snapshot        sql.NullString
-	serverStartTime time.Time
+	// snapshot and epoch are those of the previous read. Snapshots are comparable only within an epoch.
+	snapshot, epoch sql.NullString
 }
 
 // readChanges records the tags of the transactions that have committed since the previous call.
 func (r *changeReader) readChanges(ctx context.Context) error {
-	var snapshot sql.NullString
-	var serverStartTime time.Time
+	db := r.db.WithContext(ctx)
+	var snapshot, epoch sql.NullString
 	var tags model.TextArray[Tag]
-	if err := r.db.WithContext(ctx).Raw(readChangesSQL, r.snapshot, maxTagCount).Row().Scan(&snapshot, &serverStartTime, &tags); err != nil {
+	if err := db.Raw(readChangesSQL, r.snapshot, maxTagCount).Row().Scan(&snapshot, &tags, &epoch); err != nil {
 		return fmt.Errorf("read change_log: %w", err)
 	}
-	// After a failover or a restore, transaction ids can repeat.
-	if len(tags) == maxTagCount || !serverStartTime.Equal(r.serverStartTime) {
-		r.versions.recordReset()
-	} else {
-		r.versions.recordChanges(tags)
+	if len(tags) == maxTagCount || !epoch.Valid || epoch != r.epoch {
+		tags = []Tag{tagAll}
 	}
-	r.snapshot, r.serverStartTime = snapshot, serverStartTime
+	r.versions.recordChanges(tags)
+	r.snapshot, r.epoch = snapshot, epoch
+	if !epoch.Valid {
+		return db.Exec("INSERT INTO change_log_epoch DEFAULT VALUES ON CONFLICT DO NOTHING").Error
+	}
 	return nil
 }
 
 // purgeChanges uses the database's clock, which also dates the rows.
 func purgeChanges(ctx context.Context, db *gorm.DB) error {
-	return db.WithContext(ctx).Exec("DELETE FROM change_log WHERE created_at < now() - make_interval(secs => ?)", changeRetention.Seconds()).Error
+	return database.RepeatUntilDone(db.WithContext(ctx), `DELETE FROM change_log WHERE ctid = ANY (ARRAY(
+		SELECT ctid FROM change_log WHERE created_at < now() - make_interval(secs => ?) LIMIT 10000))`, changeRetention.Seconds())
 }

@@ -1,7 +1,6 @@
 package cache_test
 
 import (
-	"fmt"
 	"net/http"
 	"sync"
 	"testing"
@@ -13,56 +12,9 @@ import (
 	"talewick/server/api"
 	"talewick/server/internal/discovery"
 	"talewick/server/internal/model"
+	"talewick/server/internal/searchindex"
 	"talewick/server/internal/testutil"
 )
-
-const (
-	newPath     = "/works?list=new"
-	updatedPath = "/works?list=updated"
-	searchPath  = "/search?q=lantern"
-)
-
-// fixture has a 17-year-old reader and two published works, of which work is the older one.
-// Changes go through the embedded server, and the reader's requests through readerInstance.
-type fixture struct {
-	*testutil.Server
-	t              *testing.T
-	readerInstance *testutil.Server
-	author, reader *testutil.User
-	work           model.Work
-	chapter        model.Chapter
-	workPath       string
-	chapterPath    string
-}
-
-func newFixture(t *testing.T) fixture {
-	t.Helper()
-	server := testutil.NewServer(t)
-	f := fixture{Server: server, t: t, readerInstance: server.NewInstance()}
-	f.author, f.reader = server.CreateUser(), server.CreateUser(testutil.WithAge(17))
-	f.work, f.chapter = server.CreatePublishedWork(f.author)
-	f.workPath, f.chapterPath = "/works/"+f.work.ID.String(), "/chapters/"+f.chapter.ID.String()
-	server.Clock.Advance(time.Minute)
-	server.CreatePublishedWork(server.CreateUser())
-	server.Clock.Advance(time.Minute)
-	return f
-}
-
-// readCachedRoutes returns the status and body of each cached route.
-func (f fixture) readCachedRoutes(instance *testutil.Server, user *testutil.User) []string {
-	var responses []string
-	for _, path := range []string{newPath, updatedPath, searchPath, f.chapterPath} {
-		response := instance.NewClient(user.Token).Get(path)
-		responses = append(responses, fmt.Sprint(path, response.Code, response.Body))
-	}
-	return responses
-}
-
-func (f fixture) send(user *testutil.User, method, path string, body any) {
-	f.t.Helper()
-	response := user.Send(method, path, body)
-	require.Less(f.t, response.Code, http.StatusBadRequest, "body: %s", response.Body)
-}
 
 var changes = map[string]func(f fixture){
 	"takedown":           func(f fixture) { f.TakeDownWork(f.work) },
@@ -81,6 +33,7 @@ var changes = map[string]func(f fixture){
 	"reader's languages": func(f fixture) { f.send(f.reader, "PATCH", "/me", testutil.JSON{"readingLanguages": []string{"fr"}}) },
 	"sign-out":           func(f fixture) { f.send(f.reader, "DELETE", "/auth/session", nil) },
 	"deleted reader":     func(f fixture) { f.send(f.reader, "DELETE", "/me", nil) },
+	"truncated sessions": func(f fixture) { require.NoError(f.t, f.DB.Exec("TRUNCATE sessions").Error) },
 	"chapter's text": func(f fixture) {
 		require.NoError(f.t, f.DB.Model(&f.chapter).Updates(model.Chapter{Body: "The road began at the *first* house.", Revision: 2}).Error)
 		f.Publish(f.work, f.chapter)
@@ -102,38 +55,66 @@ func TestChangeThroughAnotherInstanceAppliesAtOnce(t *testing.T) {
 	}
 }
 
-var differentViewers = map[string]func(f fixture) *testutil.User{
-	"minor": func(f fixture) *testutil.User { return f.reader },
-	"other language": func(f fixture) *testutil.User {
-		return f.CreateUser(func(user *model.User) { user.ReadingLanguages[0] = api.LanguageFr })
-	},
-	"hides Mature": func(f fixture) *testutil.User {
-		return f.CreateUser(func(user *model.User) { user.HideMature = true })
-	},
-	"hides a warning": func(f fixture) *testutil.User {
-		return f.CreateUser(func(user *model.User) { user.HiddenWarnings = []api.Warning{api.WarningViolence} })
-	},
-	"blocks the author": func(f fixture) *testutil.User {
-		user := f.CreateUser()
-		f.send(user, "PUT", "/me/blocked-authors/"+f.author.ID.String(), nil)
-		return user
-	},
+// Each pair of assignments hides a work from the reader, and then shows it again.
+var workAssignments = [][2]string{
+	{"content_rating = 'mature'", "content_rating = 'teen'"},
+	{"warnings = '{violence}'", "warnings = '{}'"},
+	{"completion = 'complete'", "completion = 'ongoing'"},
+	{"category = 'horror'", "category = 'fantasy'"},
+	{"language = 'de'", "language = 'fr'"},
+	{"visibility = 'taken_down'", "visibility = 'published'"},
+	{"deleted_at = now()", "deleted_at = NULL"},
+	{"published_chapter_count = 0", "published_chapter_count = 1"},
 }
 
-func TestViewerNeverGetsTheResponseOfAnAdultWithoutFilters(t *testing.T) {
-	for name, createViewer := range differentViewers {
-		t.Run(name, func(t *testing.T) {
-			f := newFixture(t)
-			f.send(f.author, "PATCH", f.workPath, testutil.JSON{"contentRating": "mature", "warnings": []string{"violence"}})
-			viewer := createViewer(f)
-			unfiltered := f.readCachedRoutes(f.readerInstance, f.author)
+func TestWorkEntersCachedPage(t *testing.T) {
+	const path = "/works?category=fantasy&completion=ongoing"
+	f := newFixture(t)
+	f.send(f.reader, "PATCH", "/me", testutil.JSON{"readingLanguages": []string{"en", "fr"}})
+	f.send(f.reader, "PATCH", "/me/content-filters", testutil.JSON{"hiddenWarnings": []string{"violence"}})
 
-			filtered := f.readCachedRoutes(f.readerInstance, viewer)
+	for _, assignments := range workAssignments {
+		var workCounts []int
+		for _, assignment := range assignments {
+			require.NoError(t, f.DB.Exec("UPDATE works SET "+assignment+" WHERE id = ?", f.work.ID).Error)
+			workCounts = append(workCounts, countWorks(f.reader, path))
+		}
 
-			assert.NotEqual(t, unfiltered, filtered)
-			assert.Equal(t, f.readCachedRoutes(f.NewInstance(), viewer), filtered)
-		})
+		assert.Equal(t, []int{1, 2}, workCounts, assignments)
 	}
+}
+
+func TestUnblockingAppliesToCachedPage(t *testing.T) {
+	f := newFixture(t)
+	blockPath := "/me/blocked-authors/" + f.author.ID.String()
+	f.send(f.reader, "PUT", blockPath, nil)
+	require.Equal(t, 1, countWorks(f.reader, newPath))
+
+	f.send(f.reader, "DELETE", blockPath, nil)
+
+	assert.Equal(t, 2, countWorks(f.reader, newPath))
+}
+
+func TestCachedPageLosesNextPageWithTheOnlyWorkAfterIt(t *testing.T) {
+	f := newFixture(t)
+	for range 19 {
+		f.CreatePublishedWork(f.author)
+	}
+	require.NotNil(t, testutil.Decode[api.WorkSummaryList](f.reader.Get(newPath)).NextPage)
+
+	f.send(f.author, "POST", f.workPath+"/unpublish", nil)
+
+	assert.Nil(t, testutil.Decode[api.WorkSummaryList](f.reader.Get(newPath)).NextPage)
+}
+
+func TestRebuiltIndexAppliesToCachedSearch(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.DB.Exec("DELETE FROM work_search_documents").Error)
+	require.Zero(t, countWorks(f.reader, searchPath))
+
+	require.NoError(t, searchindex.Rebuild(t.Context(), f.DB))
+
+	assert.Equal(t, 2, countWorks(f.reader, searchPath))
 }
 
 func TestChapterRemovalAppliesWhileItsWorkStaysReadable(t *testing.T) {
@@ -149,11 +130,11 @@ func TestChapterRemovalAppliesWhileItsWorkStaysReadable(t *testing.T) {
 func TestSecondBlockAppliesToCachedPage(t *testing.T) {
 	f := newFixture(t)
 	f.send(f.reader, "PUT", "/me/blocked-authors/"+f.CreateUser().ID.String(), nil)
-	require.Len(t, testutil.Decode[api.WorkSummaryList](f.reader.Get(newPath)).Items, 2)
+	require.Equal(t, 2, countWorks(f.reader, newPath))
 
 	f.send(f.reader, "PUT", "/me/blocked-authors/"+f.author.ID.String(), nil)
 
-	assert.Len(t, testutil.Decode[api.WorkSummaryList](f.reader.Get(newPath)).Items, 1)
+	assert.Equal(t, 1, countWorks(f.reader, newPath))
 }
 
 func TestNewChapterMovesWorkIntoCachedPageOfRecentlyUpdated(t *testing.T) {
@@ -171,11 +152,11 @@ func TestNewChapterMovesWorkIntoCachedPageOfRecentlyUpdated(t *testing.T) {
 
 func TestAuthorsNewNameEntersCachedSearch(t *testing.T) {
 	f := newFixture(t)
-	require.Empty(t, testutil.Decode[api.WorkSummaryList](f.reader.Get("/search?q=quill")).Items)
+	require.Zero(t, countWorks(f.reader, "/search?q=quill"))
 
 	f.send(f.author, "PATCH", "/me", testutil.JSON{"displayName": "Quill"})
 
-	assert.Len(t, testutil.Decode[api.WorkSummaryList](f.reader.Get("/search?q=quill")).Items, 1)
+	assert.Equal(t, 1, countWorks(f.reader, "/search?q=quill"))
 }
 
 func TestRefreshedRanksReorderCachedSearch(t *testing.T) {
@@ -189,28 +170,18 @@ func TestRefreshedRanksReorderCachedSearch(t *testing.T) {
 	assert.Equal(t, lastID, testutil.Decode[api.WorkSummaryList](f.reader.Get(searchPath)).Items[0].ID)
 }
 
-func TestCachedSessionBecomesAdultOnItsBirthday(t *testing.T) {
-	f := newFixture(t)
-	f.send(f.author, "PATCH", f.workPath, testutil.JSON{"contentRating": "mature"})
-	f.reader.Get(f.chapterPath).RequireProblem(http.StatusForbidden, api.ErrorCodeAgeRestricted)
-
-	f.Clock.Set(testutil.StartTime.AddDate(1, 0, 0))
-
-	f.reader.Get(f.chapterPath).RequireStatus(http.StatusOK)
-}
-
 func TestChangeAppliesAtOnceWhileOtherReadersRefillTheCache(t *testing.T) {
 	f := newFixture(t)
 	reader := f.readerInstance.NewClient(f.reader.Token)
-	isOver := make(chan struct{})
+	done := make(chan struct{})
 	var otherReaders sync.WaitGroup
 	defer otherReaders.Wait()
-	defer close(isOver)
+	defer close(done)
 	for range 3 {
 		otherReaders.Go(func() {
 			for {
 				select {
-				case <-isOver:
+				case <-done:
 					return
 				default:
 					reader.Get(f.chapterPath)

@@ -14,6 +14,13 @@ const rowTagByteCount = 3
 // Tag names data that a cached value depends on. The triggers of the change_log table write the same strings.
 type Tag string
 
+const (
+	// TagSearch changes when search documents change without their works.
+	TagSearch Tag = "search"
+	// tagAll belongs to every entry.
+	tagAll Tag = "all"
+)
+
 // TagRow names a session, an account, a user with their blocks, a work, or the published copy of a chapter.
 func TagRow(id uuid.UUID) Tag { return Tag(hex.EncodeToString(id[len(id)-rowTagByteCount:])) }
 

@@ -10,10 +10,9 @@ const slotCount = 1 << 17
 
 // tagVersions remembers the version at which each tag last changed. One goroutine at a time may record changes.
 type tagVersions struct {
-	seed      maphash.Seed
-	current   atomic.Uint64
-	lastReset atomic.Uint64
-	bySlot    [slotCount]atomic.Uint64
+	seed    maphash.Seed
+	current atomic.Uint64
+	bySlot  [slotCount]atomic.Uint64
 }
 
 func newTagVersions() *tagVersions {
@@ -35,16 +34,11 @@ func (v *tagVersions) recordChanges(tags []Tag) {
 	}
 }
 
-// recordReset treats every tag as changed.
-func (v *tagVersions) recordReset() {
-	v.lastReset.Store(v.current.Add(1))
-}
-
 func (v *tagVersions) hasChangedSince(version uint64, slots []uint32) bool {
 	for _, slot := range slots {
 		if v.bySlot[slot].Load() > version {
 			return true
 		}
 	}
-	return v.lastReset.Load() > version
+	return false
 }

@@ -11,6 +11,7 @@ import (
 	"talewick/server/api"
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
+	"talewick/server/internal/cache"
 	"talewick/server/internal/catalog"
 	"talewick/server/internal/pagination"
 	"talewick/server/internal/searchindex"
@@ -41,7 +42,7 @@ func searchWorks(db *gorm.DB, filter access.DiscoveryFilter, params api.SearchPa
 	})
 	// A WorkSummaryList is a valid SearchResultList, and encodes each work once instead of twice.
 	body := api.WorkSummaryList{Items: works[:min(len(works), pagination.PageSize)], NextPage: nextPage}
-	return workPage{body: body, works: works}, err
+	return workPage{body: body, works: works, tags: []cache.Tag{cache.TagSearch}}, err
 }
 
 func searchAuthors(db *gorm.DB, filter access.DiscoveryFilter, params api.SearchParams) (api.SearchResponseObject, error) {

@@ -22,18 +22,18 @@ const Lifetime = 60 * 24 * time.Hour
 
 // Manager creates, renews, checks and revokes sessions.
 type Manager struct {
-	db      *gorm.DB
-	clock   clock.Clock
-	secret  []byte
-	parser  *jwt.Parser
-	records *cache.Cache
+	db     *gorm.DB
+	clock  clock.Clock
+	secret []byte
+	parser *jwt.Parser
+	cache  *cache.Cache
 }
 
 // NewManager returns a manager that signs tokens with secret.
-func NewManager(db *gorm.DB, records *cache.Cache, clock clock.Clock, secret string) *Manager {
+func NewManager(db *gorm.DB, cache *cache.Cache, clock clock.Clock, secret string) *Manager {
 	parser := jwt.NewParser(
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now))
-	return &Manager{db: db, clock: clock, secret: []byte(secret), parser: parser, records: records}
+	return &Manager{db: db, clock: clock, secret: []byte(secret), parser: parser, cache: cache}
 }
 
 // Create starts a session in the caller's transaction and returns its token.
@@ -67,10 +67,13 @@ func (m *Manager) PurgeExpired(ctx context.Context) error {
 // Authenticate returns the viewer of token. A database failure is not an unauthenticated
 // error, because the app signs the user out on that.
 func (m *Manager) Authenticate(ctx context.Context, token string) (access.Viewer, error) {
-	if err := m.records.Synchronize(ctx); err != nil {
+	if token == "" {
+		return access.Viewer{}, newInvalidTokenError()
+	}
+	if err := m.cache.Synchronize(ctx); err != nil {
 		return access.Viewer{}, err
 	}
-	record, err := cache.Load(m.records, cache.Key{Kind: "session", Name: token}, func() (cache.Item[*record], error) {
+	record, err := cache.Load(m.cache, cache.Key{Kind: "session", Name: token}, func() (cache.Item[*record], error) {
 		return m.readRecord(ctx, token)
 	})
 	if err != nil {

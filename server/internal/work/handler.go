@@ -56,12 +56,3 @@ func nameMissingRow(err error, resource string) error {
 func newFieldError(field, cause, message string) error {
 	return apperror.InvalidFields(apperror.FieldError{Field: field, Code: cause, Message: message})
 }
-
-// repeatUntilDone runs a statement that changes a bounded number of rows until it changes none.
-func repeatUntilDone(db *gorm.DB, statement string, values ...any) error {
-	for {
-		if result := db.Exec(statement, values...); result.Error != nil || result.RowsAffected == 0 {
-			return result.Error
-		}
-	}
-}

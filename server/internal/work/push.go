@@ -143,7 +143,7 @@ func (c *change) requireChapterCountWithinLimit() error {
 }
 
 func (h *Handler) purgeMutations(ctx context.Context) error {
-	return repeatUntilDone(h.db.WithContext(ctx),
+	return database.RepeatUntilDone(h.db.WithContext(ctx),
 		"DELETE FROM chapter_mutations WHERE ctid = ANY (ARRAY(SELECT ctid FROM chapter_mutations WHERE created_at < ? LIMIT 10000))",
 		h.clock.Now().Add(-mutationRetention))
 }

@@ -10,6 +10,7 @@ import (
 	"talewick/server/api"
 	"talewick/server/internal/access"
 	"talewick/server/internal/apperror"
+	"talewick/server/internal/database"
 	"talewick/server/internal/model"
 	"talewick/server/internal/pagination"
 	"talewick/server/internal/publication"
@@ -119,7 +120,7 @@ func (c *change) isPastRetention(deletedAt time.Time) bool {
 func (h *Handler) purgeTrash(ctx context.Context) error {
 	db, cutoff := h.db.WithContext(ctx), h.clock.Now().Add(-trashRetention)
 	return errors.Join(
-		repeatUntilDone(db, "DELETE FROM chapters WHERE id = ANY (ARRAY(SELECT id FROM chapters WHERE deleted_at <= ? LIMIT 20 FOR UPDATE SKIP LOCKED))", cutoff),
-		repeatUntilDone(db, "DELETE FROM works WHERE id = (SELECT id FROM works WHERE deleted_at <= ? LIMIT 1 FOR UPDATE SKIP LOCKED)", cutoff),
+		database.RepeatUntilDone(db, "DELETE FROM chapters WHERE id = ANY (ARRAY(SELECT id FROM chapters WHERE deleted_at <= ? LIMIT 20 FOR UPDATE SKIP LOCKED))", cutoff),
+		database.RepeatUntilDone(db, "DELETE FROM works WHERE id = (SELECT id FROM works WHERE deleted_at <= ? LIMIT 1 FOR UPDATE SKIP LOCKED)", cutoff),
 	)
 }

@@ -8,6 +8,7 @@ import (
 
 	"talewick/server/api"
 	"talewick/server/internal/apperror"
+	"talewick/server/internal/database"
 	"talewick/server/internal/model"
 	"talewick/server/internal/pagination"
 	"talewick/server/internal/prose"
@@ -91,5 +92,5 @@ func (h *Handler) CreateChapterVersion(ctx context.Context, request api.CreateCh
 }
 
 func (h *Handler) thinVersions(ctx context.Context) error {
-	return repeatUntilDone(h.db.WithContext(ctx), thinStatement, h.clock.Now().Add(-fullHistoryRetention))
+	return database.RepeatUntilDone(h.db.WithContext(ctx), thinStatement, h.clock.Now().Add(-fullHistoryRetention))
 }

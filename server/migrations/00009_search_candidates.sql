@@ -1,9 +1,8 @@
 -- +goose Up
 
-DROP FUNCTION find_search_candidates;
-
 -- Returns the documents after the given position, ordered by match class (the zero-based index in class_queries),
 -- tier, descending popularity and id. PostgreSQL inlines the function, so the caller's LIMIT stops it between tiers.
+-- It replaces find_search_candidates, which instances of the previous release call until they are stopped.
 -- +goose StatementBegin
 CREATE FUNCTION list_search_candidates(
     document_table regclass, class_queries tsquery[],
@@ -21,3 +20,6 @@ CREATE FUNCTION list_search_candidates(
     ) AS candidates
 $$;
 -- +goose StatementEnd
+
+-- +goose Down
+DROP FUNCTION list_search_candidates;

@@ -15,6 +15,7 @@ import {
 } from '../support/editor';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scene';
+import { writeChapter } from '../support/workEditor';
 
 const MANUSCRIPT = `Prologue
 
@@ -80,6 +81,14 @@ async function openSchedule(app: App) {
   await pressButton(app.page, 'Select all');
 }
 
+async function openMenuWithUnsyncedChapter(app: App) {
+  const { author, work } = await createScheduledChapter();
+  await app.holdRequests('/chapters/*');
+  await app.open(`/write/${work.id}`, author);
+  await writeChapter(app.page, 'The Return Fare', 'The tenth coat was still on its hook.');
+  await pressButton(app.page, 'More');
+}
+
 defineScene('import', async ({ app, page }) => {
   await app.open('/write/import', await backend.createUser());
   await expect(page.getByText('Bring your manuscript')).toBeVisible();
@@ -116,11 +125,27 @@ defineScene('export', async ({ app, page }) => {
   await pressButton(page, /^Export/);
 });
 
+defineScene('export-syncing', async ({ app, page }) => {
+  await openMenuWithUnsyncedChapter(app);
+  await pressButton(page, /^Export/);
+  await pressButton(page, /^EPUB/);
+  await expect(page.getByText('Syncing your text first')).toBeVisible();
+});
+
 defineScene('schedule', ({ app }) => openSchedule(app));
 
 defineScene('schedule-confirmation', async ({ app, page }) => {
   await openSchedule(app);
   await pressButton(page, 'Schedule 3 chapters');
+});
+
+defineScene('schedule-syncing', async ({ app, page }) => {
+  await openMenuWithUnsyncedChapter(app);
+  await pressButton(page, /^Schedule chapters/);
+  await pressButton(page, 'Select all');
+  await pressButton(page, /^Schedule \d chapters/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Schedule', exact: true }).click();
+  await expect(page.getByText('Syncing your text first')).toBeVisible();
 });
 
 defineScene('schedule-change', async ({ app, page }) => {

@@ -1,3 +1,4 @@
+import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scene';
 
@@ -18,6 +19,19 @@ defineScene('settings-delete-account', async ({ app, page, backend }) => {
   await app.open('/settings', await backend.signIn(PRO_EMAIL));
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+});
+
+defineScene('settings-deletion-unconfirmed', async ({ app, page, backend }) => {
+  const user = await backend.createUser();
+  await page.route(`${API_URL}/me`, async (route) => {
+    if (route.request().method() === 'DELETE') await user.api.delete('/auth/session');
+    await route.fallback();
+  });
+  await app.open('/settings', user);
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('We couldn’t confirm that your account was deleted')).toBeVisible();
 });
 
 defineScene('settings-profile', async ({ app, page, backend }) => {

@@ -34,6 +34,22 @@ export function storeUnreadableDraft(user: User, { workId, chapter }: ServedWork
   return AsyncStorage.setItem(`account/${user.id}/draft/${workId}/${chapter.id}`, '{');
 }
 
+/** Makes draft writes wait, as on slow storage, until the returned function is called. */
+export function holdDraftWrites() {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const storeItem = setItem.getMockImplementation()!;
+  const heldWrites: (() => void)[] = [];
+  setItem.mockImplementation(async (key, value) => {
+    if (key.includes('/draft/')) await new Promise<void>((resolve) => heldWrites.push(resolve));
+    return storeItem(key, value);
+  });
+
+  return function releaseWrites() {
+    setItem.mockImplementation(storeItem);
+    for (const release of heldWrites) release();
+  };
+}
+
 export async function openEditor({ api, editorPath }: ServedWork) {
   const app = await renderRoute(editorPath, { api });
   await screen.findByLabelText('Chapter text');

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { subYears } from 'date-fns/subYears';
 
 import { formatCalendarDate } from '@/lib/account/age';
+import { holdDraftWrites } from '@/test/editorFixtures';
 import { createProblem } from '@/test/fakeApi';
 import { createFakeAuthoringServer, type FakeAuthoringServer } from '@/test/fakeAuthoringServer';
 import { pressButton } from '@/test/press';
@@ -129,6 +130,21 @@ describe('publishing', () => {
     await pressButton('Publish');
 
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('preselects a chapter whose text is still being saved', async () => {
+    await openWork({ completion: 'complete' });
+    await pressButton('Add chapter');
+    fireEvent.changeText(await screen.findByLabelText('Chapter text'), 'Last words.');
+    const releaseWrites = holdDraftWrites();
+    await pressButton('Back');
+
+    await pressButton('Publish');
+    await waitFor(() => expect(screen.queryByLabelText('Chapter text')).toBeNull());
+    releaseWrites();
+
+    const publishButton = await screen.findByRole('button', { name: /^Publish \d/ });
+    expect(publishButton).toHaveTextContent('Publish 3 chapters');
   });
 
   it('says when readers will see a work with no chapter selected', async () => {

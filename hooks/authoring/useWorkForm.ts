@@ -17,7 +17,7 @@ export type WorkForm = ReturnType<typeof useWorkForm>;
 
 /** Typed text overrides the work's fields until it is valid and stored, so a pull never overwrites it. */
 export function useWorkForm(work: LocalWork) {
-  const { works } = useSync();
+  const { works, saveOpenSessions } = useSync();
   const [typedTexts, setTypedTexts] = useState<TypedTexts>({});
   const [hasTriedPublishing, setHasTriedPublishing] = useState(false);
   // A blur and the tap that caused it both save; the second one joins the first.
@@ -76,7 +76,8 @@ export function useWorkForm(work: LocalWork) {
     /** Stores the typed text, shows what is missing, and returns whether the work is complete. */
     async prepareToPublish() {
       setHasTriedPublishing(true);
-      await saveTexts();
+      // The rights confirmation preselects chapters by their saved text, once, when it opens.
+      await Promise.all([saveTexts(), saveOpenSessions()]);
       return Object.keys(publishErrors).length === 0;
     },
   };

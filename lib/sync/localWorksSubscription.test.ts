@@ -11,12 +11,12 @@ async function startImport() {
   const device = await startDevice(server);
   device.holdResponses();
   const texts = Array.from({ length: 12 }, () => ({ title: '', body: 'Imported.' }));
-  await device.engine.works.createChapters(workId, texts);
+  const chapterIds = await device.engine.works.createChapters(workId, texts);
   await advanceTime();
 
   const listener = jest.fn(() => device.engine.localWorks.getWork(workId));
   device.engine.subscribeToLocalWorks(listener);
-  return { device, workId, listener };
+  return { device, workId, chapterIds, listener };
 }
 
 it('does not notify for each push of a series', async () => {
@@ -43,11 +43,31 @@ it('notifies at once of a queued write during a series', async () => {
   expect(listener).toHaveLastReturnedWith(expect.objectContaining({ title: 'Renamed' }));
 });
 
-it('notifies of another change within a second during a series', async () => {
+it('notifies at once of a new chapter during a series', async () => {
   const { device, workId, listener } = await startImport();
+
   await device.engine.works.createChapters(workId, [{ title: '', body: '' }]);
+
+  expect(listener).toHaveLastReturnedWith(expect.objectContaining({ chapterCount: 13 }));
+});
+
+it('notifies at once of saved text during a series', async () => {
+  const { device, workId, chapterIds, listener } = await startImport();
+  const session = await device.engine.openSession({ workId, chapterId: chapterIds[11]! });
+  session.setText({ body: 'Imported, then edited.' });
+
+  await session.save();
+
+  expect(listener).toHaveLastReturnedWith(expect.objectContaining({ wordCount: 14 }));
+});
+
+it('notifies of an acknowledged push within a second during a series', async () => {
+  const { device, listener } = await startImport();
+  const firstResponse = device.releaseResponses();
+  device.holdResponses();
+  await firstResponse;
 
   await advanceTime(1000);
 
-  expect(listener).toHaveLastReturnedWith(expect.objectContaining({ chapterCount: 13 }));
+  expect(listener.mock.results.at(-1)?.value.chapters[0].syncStatus).toBe('synced');
 });

@@ -196,7 +196,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     drafts,
     syncedTexts,
     localWorks,
-    subscribeToLocalWorks: createLocalWorksSubscription({ localWorks, pusher, queue }),
+    subscribeToLocalWorks: createLocalWorksSubscription({ localWorks, drafts, pusher, queue }),
     blankWork,
     works,
     publishing,

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAccountStorage } from '@/lib/storage/accountStorage';
+import { openAccountDatabase } from '@/lib/storage/database';
+import { readingRecords } from '@/lib/storage/readingSchema';
 import { buildDraft } from '@/lib/sync/buildDraft';
 import { createFakeApi, createProblem, type FakeApi } from '@/test/fakeApi';
 import { pressButton } from '@/test/press';
@@ -69,6 +71,20 @@ describe('Settings', () => {
     await screen.findByText('Continue with email');
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
     expect(api.getRequests('delete', '/auth/session')).toHaveLength(1);
+  });
+
+  it('keeps a reading position that is not in the write queue on sign-out', async () => {
+    const user = buildUser();
+    await renderWithDeviceData(user);
+    await pressButton('Sign out');
+    await screen.findByText('Sign out?');
+    const { database } = openAccountDatabase(user.id);
+    await database.insert(readingRecords).values({ workId: 'work', record: { isQueued: false } });
+
+    await pressButton('Sign out');
+
+    await screen.findByText('Continue with email');
+    expect(await database.select().from(readingRecords)).toHaveLength(1);
   });
 });
 

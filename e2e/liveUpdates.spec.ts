@@ -4,6 +4,7 @@ import type { App } from './support/app';
 import type { TestUser } from './support/backend';
 import { createReportableWork, decideClaim, fileClaim } from './support/claims';
 import { expect, test } from './support/fixtures';
+import { installTimerSuspension } from './support/longTimers';
 
 /** Resolves once the server has accepted the app's socket. */
 async function openWithSocket(app: App, path: string, user: TestUser) {
@@ -71,4 +72,20 @@ test('revoking the session signs the open app out', async ({ app, page, backend 
   await user.api.delete('/auth/session');
 
   await expect(page).toHaveURL(/welcome/);
+});
+
+test('the message about a revoked session leaves Welcome’s buttons free', async ({
+  app,
+  page,
+  backend,
+}) => {
+  const user = await backend.createUser();
+  const suspendLongTimers = await installTimerSuspension(page);
+  await openWithSocket(app, '/settings', user);
+  await suspendLongTimers();
+
+  await user.api.delete('/auth/session');
+
+  const toast = page.getByText('Your session has ended.');
+  await expect.poll(async () => (await toast.boundingBox())?.y).toBeLessThan(100);
 });

@@ -29,7 +29,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           </View>
         </PortalProvider>
       </View>
-      <ToastHost isAtTop={openSheetCount > 0} />
+      <ToastHost hasOpenSheet={openSheetCount > 0} />
     </RegisterSheetContext>
   );
 }

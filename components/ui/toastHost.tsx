@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -25,8 +26,10 @@ const icons = {
   error: <Icon icon={CircleAlert} size={19} color="accentFill" />,
 };
 
-/** Draws the toasts that `showToast` requests. `isAtTop` keeps them off an open sheet's buttons. */
-export function ToastHost({ isAtTop }: { isAtTop: boolean }) {
+/** Draws the toasts that `showToast` requests, away from the buttons of a sheet and of Welcome. */
+export function ToastHost({ hasOpenSheet }: { hasOpenSheet: boolean }) {
+  const pathname = usePathname();
+  const isAtTop = hasOpenSheet || pathname === '/welcome';
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));

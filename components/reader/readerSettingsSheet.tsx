@@ -5,6 +5,8 @@ import { SegmentedControl } from '@/components/ui/segmentedControl';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useReaderPreferences } from '@/hooks/reader/useReaderPreferences';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
+import { cn } from '@/lib/cn';
 import { LINE_SPACINGS } from '@/lib/reader/preferences';
 import { fonts } from '@/lib/theme/fonts';
 
@@ -18,12 +20,13 @@ const TYPEFACE_OPTIONS = [
 const SPACING_OPTIONS = LINE_SPACINGS.map((value) => ({ value, label: String(value) }));
 
 function SettingRow({ label, children }: { label: string; children: ReactNode }) {
+  const isStacked = useHasLargeText();
   return (
-    <View className="flex-row flex-wrap items-center gap-y-1">
+    <View className={cn('gap-y-1', !isStacked && 'flex-row flex-wrap items-center')}>
       <Text color="textSecondary" className="min-w-24 pr-3">
         {label}
       </Text>
-      <View className="min-w-52 flex-1">{children}</View>
+      <View className={cn(!isStacked && 'min-w-52 flex-1')}>{children}</View>
     </View>
   );
 }

@@ -4,12 +4,13 @@ import Languages from 'lucide-react-native/icons/languages';
 import Star from 'lucide-react-native/icons/star';
 import User from 'lucide-react-native/icons/user';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Cover } from '@/components/cover/cover';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { MAX_REGULAR_FONT_SCALE, useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import type { WorkDetail } from '@/lib/api/schema.gen';
 import { cn } from '@/lib/cn';
@@ -21,8 +22,6 @@ import { openAuthor } from '@/lib/navigation';
 import { countCodePoints } from '@/lib/text/unicode';
 
 const LONG_TITLE_LENGTH = 48;
-/** Larger text needs a phone's whole width, so it goes below the cover. */
-const MAX_FONT_SCALE_BESIDE_COVER = 1.4;
 
 export function useOverviewCoverWidth(): number {
   return useIsTablet() ? 168 : 122;
@@ -31,8 +30,8 @@ export function useOverviewCoverWidth(): number {
 export const WorkOverview = memo(function WorkOverview({ work }: { work: WorkDetail }) {
   const coverWidth = useOverviewCoverWidth();
   const isTablet = useIsTablet();
-  const { fontScale } = useWindowDimensions();
-  const isStacked = !isTablet && fontScale > MAX_FONT_SCALE_BESIDE_COVER;
+  const hasLargeText = useHasLargeText();
+  const isStacked = !isTablet && hasLargeText;
   const largeTitleVariant = isTablet ? 'title' : 'heading';
   const isTitleLong = countCodePoints(work.title) > LONG_TITLE_LENGTH;
   const { displayName, handle } = work.author;
@@ -44,7 +43,7 @@ export const WorkOverview = memo(function WorkOverview({ work }: { work: WorkDet
         <Text
           role="heading"
           variant={isTitleLong ? 'cardTitle' : largeTitleVariant}
-          maxFontSizeMultiplier={isStacked ? undefined : MAX_FONT_SCALE_BESIDE_COVER}
+          maxFontSizeMultiplier={isStacked ? undefined : MAX_REGULAR_FONT_SCALE}
           className="max-w-full"
         >
           {work.title}

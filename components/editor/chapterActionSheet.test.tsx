@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createServedWork, openEditor, typeBody } from '@/test/editorFixtures';
 import { createProblem } from '@/test/fakeApi';
+import { getLatestSocket } from '@/test/fakeSocket';
 import { pressButton } from '@/test/press';
 
 const PUBLISHED = { published: true, publishedRevision: 1 };
@@ -86,5 +87,25 @@ describe('publishing from the editor', () => {
     expect(served.api.getRequests('post', '/chapters/{id}/publish')).toMatchObject([
       { body: { revision: 2, scheduledAt: SCHEDULED_AT } },
     ]);
+  });
+
+  it('does not publish scheduled text after another device cancels the schedule', async () => {
+    const served = createServedWork({
+      chapters: [{ scheduledAt: SCHEDULED_AT, scheduledRevision: 1, revision: 2 }],
+    });
+    await openEditor(served);
+    await pressButton('Update scheduled text');
+    Object.assign(served.chapter, { scheduledAt: null, scheduledRevision: null });
+    await act(async () => getLatestSocket().acceptConnection());
+    await waitFor(() =>
+      expect(
+        screen.queryByText('Update scheduled text', { includeHiddenElements: true }),
+      ).toBeNull(),
+    );
+
+    await pressButton('Update');
+
+    expect(await screen.findByText('This chapter is no longer scheduled.')).toBeOnTheScreen();
+    expect(served.chapter.published).toBe(false);
   });
 });

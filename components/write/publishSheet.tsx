@@ -24,7 +24,10 @@ export function PublishSheet({ work, isOpen, onClose }: PublishSheetProps) {
   const [hasRights, setHasRights] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const chapterIds = work.chapters.map(({ id }) => id).filter((id) => selectedIds.has(id));
+  // A selected chapter can get a conflict while the sheet is open.
+  const isSelected = (chapter: LocalChapter) =>
+    selectedIds.has(chapter.id) && !getReleaseBlocker(chapter);
+  const chapterIds = work.chapters.filter(isSelected).map(({ id }) => id);
   const willBeVisible = chapterIds.length > 0 || work.chapters.some(({ published }) => published);
 
   function publishWork() {
@@ -57,7 +60,7 @@ export function PublishSheet({ work, isOpen, onClose }: PublishSheetProps) {
         <ChapterCheckbox
           chapter={item}
           index={index}
-          isSelected={selectedIds.has(item.id)}
+          isSelected={isSelected(item)}
           onToggle={toggleChapter}
         />
       )}

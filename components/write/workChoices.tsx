@@ -93,18 +93,20 @@ type WarningsRowProps = { warnings: Warning[]; onChange(warnings: Warning[]): vo
 
 /** Saves when the sheet closes, so that a published work gets one record for the whole choice. */
 function WarningsRow({ warnings, onChange }: WarningsRowProps) {
-  const [selection, setSelection] = useState(warnings);
+  // Null until the author changes it, so that closing the sheet cannot undo another device's change.
+  const [selection, setSelection] = useState<Warning[] | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = warnings.map((warning) => WARNING_LABELS[warning]).join(', ') || 'None';
 
   function openSheet() {
-    setSelection(warnings);
+    setSelection(null);
     setIsOpen(true);
   }
 
   function closeSheet() {
     setIsOpen(false);
-    if ([...selection].sort().join() !== [...warnings].sort().join()) onChange(selection);
+    if (selection && [...selection].sort().join() !== [...warnings].sort().join())
+      onChange(selection);
   }
 
   return (
@@ -116,7 +118,7 @@ function WarningsRow({ warnings, onChange }: WarningsRowProps) {
         title="Warnings"
         description="Readers see these before they start."
         options={WARNING_OPTIONS}
-        values={selection}
+        values={selection ?? warnings}
         onChange={setSelection}
       />
     </>

@@ -1,12 +1,13 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { subYears } from 'date-fns/subYears';
 
 import { formatCalendarDate } from '@/lib/account/age';
 import { holdDraftWrites } from '@/test/editorFixtures';
 import { createProblem } from '@/test/fakeApi';
 import { createFakeAuthoringServer, type FakeAuthoringServer } from '@/test/fakeAuthoringServer';
+import { getLatestSocket } from '@/test/fakeSocket';
 import { pressButton } from '@/test/press';
-import { renderRoute, type RenderOptions } from '@/test/render';
+import { renderRoute, setOnline, type RenderOptions } from '@/test/render';
 import { buildUser } from '@/test/users';
 
 const RIGHTS_LABEL = /I hold the rights/;
@@ -83,6 +84,18 @@ describe('the form', () => {
     );
   });
 
+  it('keeps a warning that another device adds while the sheet is open', async () => {
+    const { getServerWork } = await openWork();
+    await pressButton('Warnings, None');
+    getServerWork().warnings = ['violence'];
+
+    await act(async () => getLatestSocket().acceptConnection());
+
+    expect(
+      await screen.findByRole('checkbox', { name: /Violence/, checked: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('does not let a minor choose Mature', async () => {
     const birthDate = formatCalendarDate(subYears(new Date(), 17));
     await openWork({}, { user: buildUser({ birthDate }) });
@@ -145,6 +158,22 @@ describe('publishing', () => {
 
     const publishButton = await screen.findByRole('button', { name: /^Publish \d/ });
     expect(publishButton).toHaveTextContent('Publish 3 chapters');
+  });
+
+  it('deselects a chapter that gets a conflict while the sheet is open', async () => {
+    const { server, workId } = await openWork({ completion: 'complete' });
+    await pressButton(/^Windfall/);
+    const bodyInput = await screen.findByLabelText('Chapter text');
+    await setOnline(false);
+    fireEvent.changeText(bodyInput, 'Mine.');
+    await pressButton('Back');
+    await pressButton('Publish');
+    await screen.findByRole('button', { name: 'Publish 2 chapters' });
+
+    server.editChapter(server.listChapters(workId)[0]!.id, { body: 'Theirs.' });
+    await setOnline(true);
+
+    expect(await screen.findByRole('button', { name: 'Publish 1 chapter' })).toBeOnTheScreen();
   });
 
   it('says when readers will see a work with no chapter selected', async () => {

@@ -69,7 +69,8 @@ test('paragraph 45 stays at the top through every setting and four rotations, wi
   const { reader, work } = await createSerial(1);
   await app.open(getChapterPath(work, 1), reader);
   await scrollDownToLabel(page, '1.45');
-  await pressReaderControl(page, 'Reading settings');
+  // Leaving queues the last position at once, so that no write is left for after the restart.
+  await pressReaderControl(page, 'Back');
   await expectServerParagraph(reader, work.id, '1.45');
   await page.waitForTimeout(READING_PAUSE_MS);
   await app.open(getChapterPath(work, 1));
@@ -145,6 +146,26 @@ test('older progress that a tablet queued offline does not replace the phone’s
       expect(await getTopParagraph(device.page)).toBe('6.3');
     }).toPass();
   }
+});
+
+test('Read on a tablet that lacks the phone’s progress does not replace it', async ({
+  app,
+  page,
+  openDevice,
+}) => {
+  const { reader, work } = await createSerial(3);
+  const tablet = await openDevice();
+  await tablet.open(`/work/${work.id}`, reader);
+  const readButton = tablet.page.getByRole('button', { name: 'Read', exact: true });
+  await expect(readButton).toBeVisible();
+  await tablet.holdRequests(`/works/${work.id}`);
+  await app.open(getChapterPath(work, 3), reader);
+  await scrollDownToLabel(page, '3.3');
+  await expectServerParagraph(reader, work.id, '3.3');
+
+  await Promise.all([tablet.page.waitForResponse('**/progress'), readButton.click()]);
+
+  await expectServerParagraph(reader, work.id, '3.3');
 });
 
 test('the same paragraph opens after the author inserts 30 paragraphs above it', async ({

@@ -3,6 +3,7 @@ import { memo, useEffect } from 'react';
 
 import { StateView } from '@/components/ui/stateView';
 import { useChapterText } from '@/hooks/reader/useChapterText';
+import { useProgressSnapshot } from '@/hooks/reader/useProgressSnapshot';
 import { useRecordOpening } from '@/hooks/reader/useRecordOpening';
 import type { ChapterContext } from '@/lib/reader/chapterContext';
 
@@ -18,6 +19,8 @@ export const ChapterLoader = memo(function ChapterLoader({
   actions,
 }: ChapterLoaderProps) {
   const query = useChapterText(context);
+  // Taken when the chapter is chosen, since a refetch can finish before its text has loaded.
+  const progressSnapshot = useProgressSnapshot(context.work);
   useRecordOpening(context, query.data !== undefined);
 
   // Otherwise speech would start by itself when the text arrives, perhaps hours later.
@@ -42,6 +45,7 @@ export const ChapterLoader = memo(function ChapterLoader({
           key={contentHash}
           context={context}
           body={body}
+          progressSnapshot={progressSnapshot}
           isListening={isListening}
           actions={actions}
         />

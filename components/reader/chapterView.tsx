@@ -5,6 +5,7 @@ import { ParagraphList } from '@/components/prose/paragraphList';
 import { TapArea } from '@/components/prose/tapArea';
 import { IconButton } from '@/components/ui/iconButton';
 import { useChapterPosition } from '@/hooks/reader/useChapterPosition';
+import type { ProgressSnapshot } from '@/hooks/reader/useProgressSnapshot';
 import { useReadAloud } from '@/hooks/reader/useReadAloud';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import type { ChapterContext } from '@/lib/reader/chapterContext';
@@ -22,18 +23,21 @@ import { TopBar } from './topBar';
 type ChapterViewProps = {
   context: ChapterContext;
   body: string;
+  progressSnapshot: ProgressSnapshot;
   isListening: boolean;
   actions: ReaderActions;
 };
 
 /** One version of one chapter. Remount it for another `body`, which then opens at the saved position. */
-export function ChapterView({ context, body, isListening, actions }: ChapterViewProps) {
+export function ChapterView(props: ChapterViewProps) {
+  const { context, body, progressSnapshot, isListening, actions } = props;
   const { work, nextChapter } = context;
   const palette = useReaderPalette();
   const paragraphs = useMemo(() => splitParagraphs(body), [body]);
   const position = useChapterPosition({
     context,
     paragraphs,
+    progressSnapshot,
     onUserScroll: () => hideBars(),
     onOpenChapter: actions.openChapter,
   });
@@ -73,12 +77,12 @@ export function ChapterView({ context, body, isListening, actions }: ChapterView
   );
 
   function renderBottomControls() {
-    const props = { context, percent: position.percent };
-    if (isListening) return <ReadAloudBar {...props} onStop={stopListening} />;
-    if (!areBarsVisible) return <StatusStrip {...props} onPress={toggleBars} />;
+    const barProps = { context, percent: position.percent };
+    if (isListening) return <ReadAloudBar {...barProps} onStop={stopListening} />;
+    if (!areBarsVisible) return <StatusStrip {...barProps} onPress={toggleBars} />;
     return (
       <BottomBar
-        {...props}
+        {...barProps}
         onSeek={position.seekToPercent}
         actions={{
           ...actions,

@@ -1,10 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { WorkDetail } from '@/lib/api/schema.gen';
+import type { Chapter, WorkDetail } from '@/lib/api/schema.gen';
 import { readerThemes } from '@/lib/theme/readerThemes';
 import { createFakeApi, createProblem } from '@/test/fakeApi';
 import { getLatestSocket } from '@/test/fakeSocket';
@@ -196,6 +198,53 @@ describe('Progress from another device', () => {
     fireEvent.press(await screen.findByText('Go there'));
 
     expect(await screen.findByText('3 of 3 · 25%')).toBeOnTheScreen();
+  });
+});
+
+describe('Continue on a cached work that lacks another device’s progress', () => {
+  /** Caches the work, and then another device reads to chapter 3 at 25%. */
+  async function cacheStaleWork(finishedChapterNumber?: number) {
+    const { api, serial } = createSerial();
+    if (finishedChapterNumber) serial.saveProgress(finishedChapterNumber, 100);
+    await renderRoute(`/work/${serial.workId}`, { api });
+    await screen.findByText('3 chapters');
+    // Progress within two milliseconds of the cached state would not count as newer.
+    await setTimeout(5);
+    serial.saveProgress(3, 25);
+    return {
+      api,
+      serial,
+      refetchWork: () => act(async () => getLatestSocket().acceptConnection()),
+    };
+  }
+
+  it.each([
+    { state: 'no progress', finishedChapterNumber: undefined },
+    { state: 'a finished chapter', finishedChapterNumber: 1 },
+  ])('writes an opening older than that progress, given $state', async (example) => {
+    const { api, serial } = await cacheStaleWork(example.finishedChapterNumber);
+    await pressButton(/^(Read$|Continue)/);
+    await screen.findAllByTestId('paragraph');
+
+    await act(async () => router.back());
+
+    await waitFor(() => expect(api.getRequests('put', '/progress')).toHaveLength(1));
+    const openingTime = Date.parse(api.getRequests('put', '/progress')[0]!.body.updatedAt);
+    expect(openingTime).toBeLessThan(Date.parse(serial.getWork().viewer.progress!.updatedAt));
+  });
+
+  it('offers that progress when it arrives before the text', async () => {
+    const { api, serial, refetchWork } = await cacheStaleWork(1);
+    let sendText!: (chapter: Chapter) => void;
+    const textResponse = new Promise<Chapter>((resolve) => (sendText = resolve));
+    api.on('get', '/chapters/{id}', () => textResponse);
+    await pressButton(/^Continue/);
+    await refetchWork();
+    await screen.findByText(/25%/, INCLUDE_HIDDEN);
+
+    sendText(serial.getChapter(2));
+
+    expect(await screen.findByText('Go there')).toBeOnTheScreen();
   });
 });
 

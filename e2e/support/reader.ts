@@ -92,6 +92,10 @@ export async function scrollText(page: Page, distance: number) {
   await page.mouse.wheel(0, distance);
 }
 
+function getParagraphIndex(label: string | undefined) {
+  return Number(label?.split('.')[1]);
+}
+
 /** Scrolls down, as a reader would, until the top line of the screen is in the paragraph `label`. */
 export async function scrollDownToLabel(page: Page, label: string) {
   const paragraph = page
@@ -99,8 +103,11 @@ export async function scrollDownToLabel(page: Page, label: string) {
     .filter({ hasText: new RegExp(`^${label.replace('.', '\\.')} `) });
   await expect(page.getByTestId('paragraph').first()).toBeVisible();
   await expect(async () => {
+    // An unmounted paragraph is above the screen if a late render let the scrolling pass it.
+    const isPassed = getParagraphIndex(await getTopParagraph(page)) > getParagraphIndex(label);
     const top = await paragraph.evaluateAll(
-      ([element]) => element?.getBoundingClientRect().top ?? innerHeight,
+      ([element], direction) => element?.getBoundingClientRect().top ?? direction * innerHeight,
+      isPassed ? -1 : 1,
     );
     await scrollText(page, top + 4);
     expect(Math.abs(top + 4)).toBeLessThan(2);

@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { findChapterContext, type ChapterContext } from '@/lib/reader/chapterContext';
+import {
+  findChapterContext,
+  getChapterLabel,
+  type ChapterContext,
+} from '@/lib/reader/chapterContext';
 import {
   FINISHED_PCT,
   findParagraphPosition,
@@ -16,6 +20,7 @@ import type { Paragraph } from '@/lib/text/paragraphs';
 import { showToast } from '@/lib/toast';
 import { useReading } from '@/providers/readingProvider';
 
+import type { ProgressSnapshot } from './useProgressSnapshot';
 import { useProgressWriter } from './useProgressWriter';
 import { useRemoteProgress } from './useRemoteProgress';
 import { useScrollAnchor } from './useScrollAnchor';
@@ -23,17 +28,19 @@ import { useScrollAnchor } from './useScrollAnchor';
 type Options = {
   context: ChapterContext;
   paragraphs: Paragraph[];
+  progressSnapshot: ProgressSnapshot;
   onUserScroll: () => void;
   onOpenChapter: (chapterId: string) => void;
 };
 
-function getOpening(
-  recorder: ProgressRecorder,
-  { work, chapter, nextChapter }: ChapterContext,
-  paragraphs: Paragraph[],
-) {
+function getOpening(recorder: ProgressRecorder, options: Options) {
+  const { context, paragraphs, progressSnapshot } = options;
+  const { work, chapter, nextChapter } = context;
   const record = recorder.getRecord(work.id);
-  const progress = selectNewestProgress(record?.progress, work.viewer.progress);
+  // Progress in another chapter that arrived after the snapshot is offered by useRemoteProgress.
+  const isInThisChapter = work.viewer.progress?.chapterId === chapter.id;
+  const serverProgress = isInThisChapter ? work.viewer.progress : progressSnapshot.serverProgress;
+  const progress = selectNewestProgress(record?.progress, serverProgress);
   const saved = findOpeningPosition({
     chapterId: chapter.id,
     isLastChapter: !nextChapter,
@@ -48,12 +55,13 @@ function getOpening(
 }
 
 /** Opens the chapter at its saved position and saves every later move. */
-export function useChapterPosition({ context, paragraphs, onUserScroll, onOpenChapter }: Options) {
+export function useChapterPosition(options: Options) {
+  const { context, paragraphs, progressSnapshot, onUserScroll, onOpenChapter } = options;
   const { work, chapter } = context;
   const { progress: recorder } = useReading();
   const recordPosition = useProgressWriter();
   const isMotionReduced = useReducedMotion();
-  const [opening] = useState(() => getOpening(recorder, context, paragraphs));
+  const [opening] = useState(() => getOpening(recorder, options));
   const [percent, setPercent] = useState(Math.round(opening.offsetPct));
 
   function savePosition(position: ParagraphPosition, isAtEnd = false) {
@@ -71,9 +79,14 @@ export function useChapterPosition({ context, paragraphs, onUserScroll, onOpenCh
   const saveOpening = useEffectEvent(() => {
     // Reopening the saved chapter writes nothing, so it cannot override another device's progress.
     if (opening.progress?.chapterId === chapter.id) return;
-    recordPosition(context, toTextPosition(paragraphs, opening.position));
-    // The next chapter reads the progress while it renders, before this one's unmount would save it.
-    recordPosition.flush();
+    const position = {
+      ...getChapterLabel(context),
+      ...toTextPosition(paragraphs, opening.position),
+    };
+    // An opening takes the earliest time that follows the known progress, so it loses to any
+    // progress that this device has not fetched yet.
+    const time = opening.progress ? 0 : progressSnapshot.fetchTime;
+    recorder.recordProgress(work.id, position, opening.progress, time);
   });
   useEffect(() => saveOpening(), []);
 

@@ -3,7 +3,7 @@ import debounce from 'lodash.debounce';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { ChapterContext } from '@/lib/reader/chapterContext';
+import { getChapterLabel, type ChapterContext } from '@/lib/reader/chapterContext';
 import type { TextPosition } from '@/lib/reading/position';
 import type { ProgressRecorder } from '@/lib/reading/progressRecorder';
 import { useReading } from '@/providers/readingProvider';
@@ -12,17 +12,9 @@ const SCROLL_PAUSE_MS = 300;
 const MAX_SAVE_DELAY_MS = 1500;
 
 function createDebouncedRecorder(recorder: ProgressRecorder) {
-  function recordPosition(
-    { work, chapter, chapterNumber }: ChapterContext,
-    position: TextPosition,
-  ) {
-    const label = {
-      chapterId: chapter.id,
-      chapterIndex: chapter.index,
-      chapterTitle: chapter.title,
-      chapterNumber,
-    };
-    recorder.recordProgress(work.id, { ...label, ...position }, work.viewer.progress);
+  function recordPosition(context: ChapterContext, position: TextPosition) {
+    const { id, viewer } = context.work;
+    recorder.recordProgress(id, { ...getChapterLabel(context), ...position }, viewer.progress);
   }
   return debounce(recordPosition, SCROLL_PAUSE_MS, { maxWait: MAX_SAVE_DELAY_MS });
 }

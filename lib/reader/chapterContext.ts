@@ -12,6 +12,16 @@ export type ChapterContext = {
   nextChapter: ChapterSummary | undefined;
 };
 
+/** The fields that name the chapter in a stored position. */
+export function getChapterLabel({ chapter, chapterNumber }: ChapterContext) {
+  return {
+    chapterId: chapter.id,
+    chapterIndex: chapter.index,
+    chapterTitle: chapter.title,
+    chapterNumber,
+  };
+}
+
 /** Returns null when `chapterId` is not a published chapter of `work`. */
 export function findChapterContext(work: WorkDetail, chapterId: string): ChapterContext | null {
   const index = work.chapters.findIndex(({ id }) => id === chapterId);

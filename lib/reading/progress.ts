@@ -21,8 +21,8 @@ export function selectNewestProgress<Local extends Timestamped, Server extends T
   return Date.parse(server.updatedAt) > Date.parse(local.updatedAt) ? server : local;
 }
 
-/** Returns the current time, or a time after `previous` when this device's clock is behind it. */
-export function createProgressTimestamp(previous: Timestamped | null): string {
+/** Returns `time`, or the first millisecond after `previous` when that is later. */
+export function createProgressTimestamp(previous: Timestamped | null, time = Date.now()): string {
   const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
+  return new Date(Math.max(time, earliestTime)).toISOString();
 }

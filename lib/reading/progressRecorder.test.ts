@@ -110,6 +110,18 @@ describe('createProgressRecorder', () => {
     };
     expect(findOpeningPosition(request).offsetPct).toBe(55);
   });
+
+  it('remembers this device’s position after another device moves to another chapter', async () => {
+    const { recorder } = await startRecorder();
+    recorder.recordProgress(WORK_ID, buildPosition(6, 40), null);
+    const serverProgress = { ...buildPosition(2, 10), updatedAt: '2999-01-01T00:00:00Z' };
+
+    recorder.recordProgress(WORK_ID, buildPosition(2, 11), serverProgress);
+
+    const record = recorder.getRecord(WORK_ID);
+    const request = { chapterId: 'chapter-6', isLastChapter: false, progress: null, record };
+    expect(findOpeningPosition(request).offsetPct).toBe(40);
+  });
 });
 
 describe('findOpeningPosition', () => {

@@ -100,10 +100,11 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
       workId: string,
       position: Omit<LocalProgress, 'updatedAt'>,
       serverProgress: ReadingProgress | null,
+      time = Date.now(),
     ) {
       const storedRecord = getRecord(workId);
       const previous = selectNewestProgress(storedRecord?.progress, serverProgress);
-      const progress = { ...position, updatedAt: createProgressTimestamp(previous) };
+      const progress = { ...position, updatedAt: createProgressTimestamp(previous, time) };
       const record =
         storedRecord ?? applyOpening(undefined, position.chapterId, progress.updatedAt);
       setRecord(workId, applyProgress(record, progress, previous));

@@ -34,21 +34,27 @@ export function applyOpening(
   };
 }
 
-/** `previous` is the progress being replaced, which may have come from another device. */
+/** Newest first, one per chapter. `latest` may have come from another device. */
+function listPositions(record: ReadingRecord | undefined, latest: ReadingProgress | null) {
+  const positions = [latest, record?.progress, ...(record?.recentPositions ?? [])];
+  const positionsByChapter = new Map<string, ChapterPosition>();
+  for (const position of positions) {
+    if (!position || positionsByChapter.has(position.chapterId)) continue;
+    const { chapterId, offsetPct, anchorText } = position;
+    positionsByChapter.set(chapterId, { chapterId, offsetPct, anchorText });
+  }
+  return [...positionsByChapter.values()];
+}
+
+/** `previous` is the progress being replaced. */
 export function applyProgress(
   record: ReadingRecord,
   progress: LocalProgress,
   previous: ReadingProgress | null,
 ): ReadingRecord {
-  let { recentPositions } = record;
-  if (previous && previous.chapterId !== progress.chapterId) {
-    const { chapterId, offsetPct, anchorText } = previous;
-    const others = recentPositions.filter((position) => position.chapterId !== chapterId);
-    recentPositions = [{ chapterId, offsetPct, anchorText }, ...others].slice(
-      0,
-      MAX_RECENT_CHAPTER_COUNT,
-    );
-  }
+  const recentPositions = listPositions(record, previous)
+    .filter(({ chapterId }) => chapterId !== progress.chapterId)
+    .slice(0, MAX_RECENT_CHAPTER_COUNT);
   return { ...record, progress, isQueued: false, recentPositions };
 }
 
@@ -67,9 +73,9 @@ export function findOpeningPosition({
   record,
 }: OpeningRequest): TextPosition {
   const isSavedChapter = progress?.chapterId === chapterId;
-  const saved = isSavedChapter
-    ? progress
-    : record?.recentPositions.find((position) => position.chapterId === chapterId);
+  const saved = listPositions(record, progress).find(
+    (position) => position.chapterId === chapterId,
+  );
   const canResume = saved && (saved.offsetPct < FINISHED_PCT || (isSavedChapter && isLastChapter));
   return canResume
     ? { offsetPct: saved.offsetPct, anchorText: saved.anchorText }

@@ -148,25 +148,36 @@ test('older progress that a tablet queued offline does not replace the phone’s
   }
 });
 
-test('Read on a tablet that lacks the phone’s progress does not replace it', async ({
-  app,
-  page,
-  openDevice,
-}) => {
-  const { reader, work } = await createSerial(3);
-  const tablet = await openDevice();
-  await tablet.open(`/work/${work.id}`, reader);
-  const readButton = tablet.page.getByRole('button', { name: 'Read', exact: true });
-  await expect(readButton).toBeVisible();
-  await tablet.holdRequests(`/works/${work.id}`);
-  await app.open(getChapterPath(work, 3), reader);
-  await scrollDownToLabel(page, '3.3');
-  await expectServerParagraph(reader, work.id, '3.3');
+for (const [length, paragraphCount] of [
+  ['a long', 120],
+  ['a one-screen', 1],
+] as const) {
+  test(`opening ${length} chapter on a tablet does not replace progress that it lacks`, async ({
+    app,
+    page,
+    backend,
+    openDevice,
+  }) => {
+    const [author, reader] = await Promise.all([backend.createUser(), backend.createUser()]);
+    const chapters = [buildChapterBody(1, paragraphCount), buildChapterBody(2)].map((body) => ({
+      title: '',
+      body,
+    }));
+    const work = await backend.createWork(author, { chapters });
+    const tablet = await openDevice();
+    await tablet.open(`/work/${work.id}`, reader);
+    const readButton = tablet.page.getByRole('button', { name: 'Read', exact: true });
+    await expect(readButton).toBeVisible();
+    await tablet.holdRequests(`/works/${work.id}`);
+    await app.open(getChapterPath(work, 2), reader);
+    await scrollDownToLabel(page, '2.3');
+    await expectServerParagraph(reader, work.id, '2.3');
 
-  await Promise.all([tablet.page.waitForResponse('**/progress'), readButton.click()]);
+    await Promise.all([tablet.page.waitForResponse('**/progress'), readButton.click()]);
 
-  await expectServerParagraph(reader, work.id, '3.3');
-});
+    await expectServerParagraph(reader, work.id, '2.3');
+  });
+}
 
 test('the same paragraph opens after the author inserts 30 paragraphs above it', async ({
   app,

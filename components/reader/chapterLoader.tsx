@@ -3,24 +3,28 @@ import { memo, useEffect } from 'react';
 
 import { StateView } from '@/components/ui/stateView';
 import { useChapterText } from '@/hooks/reader/useChapterText';
-import { useProgressSnapshot } from '@/hooks/reader/useProgressSnapshot';
 import { useRecordOpening } from '@/hooks/reader/useRecordOpening';
 import type { ChapterContext } from '@/lib/reader/chapterContext';
+import type { ReaderEntry } from '@/lib/reader/readerEntry';
 
 import { ChapterView } from './chapterView';
 import type { ReaderActions } from './readerActions';
 import { ReaderQueryView } from './readerQueryView';
 
-type ChapterLoaderProps = { context: ChapterContext; isListening: boolean; actions: ReaderActions };
+type ChapterLoaderProps = {
+  context: ChapterContext;
+  entry: ReaderEntry;
+  isListening: boolean;
+  actions: ReaderActions;
+};
 
 export const ChapterLoader = memo(function ChapterLoader({
   context,
+  entry,
   isListening,
   actions,
 }: ChapterLoaderProps) {
   const query = useChapterText(context);
-  // Taken when the chapter is chosen, since a refetch can finish before its text has loaded.
-  const progressSnapshot = useProgressSnapshot(context.work);
   useRecordOpening(context, query.data !== undefined);
 
   // Otherwise speech would start by itself when the text arrives, perhaps hours later.
@@ -44,8 +48,8 @@ export const ChapterLoader = memo(function ChapterLoader({
         <ChapterView
           key={contentHash}
           context={context}
+          entry={entry}
           body={body}
-          progressSnapshot={progressSnapshot}
           isListening={isListening}
           actions={actions}
         />

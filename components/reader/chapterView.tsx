@@ -5,10 +5,10 @@ import { ParagraphList } from '@/components/prose/paragraphList';
 import { TapArea } from '@/components/prose/tapArea';
 import { IconButton } from '@/components/ui/iconButton';
 import { useChapterPosition } from '@/hooks/reader/useChapterPosition';
-import type { ProgressSnapshot } from '@/hooks/reader/useProgressSnapshot';
 import { useReadAloud } from '@/hooks/reader/useReadAloud';
 import { useReaderPalette } from '@/hooks/reader/useReaderPalette';
 import type { ChapterContext } from '@/lib/reader/chapterContext';
+import type { ReaderEntry } from '@/lib/reader/readerEntry';
 import { splitParagraphs } from '@/lib/text/paragraphs';
 
 import { BottomBar } from './bottomBar';
@@ -22,22 +22,21 @@ import { TopBar } from './topBar';
 
 type ChapterViewProps = {
   context: ChapterContext;
+  entry: ReaderEntry;
   body: string;
-  progressSnapshot: ProgressSnapshot;
   isListening: boolean;
   actions: ReaderActions;
 };
 
 /** One version of one chapter. Remount it for another `body`, which then opens at the saved position. */
-export function ChapterView(props: ChapterViewProps) {
-  const { context, body, progressSnapshot, isListening, actions } = props;
+export function ChapterView({ context, entry, body, isListening, actions }: ChapterViewProps) {
   const { work, nextChapter } = context;
   const palette = useReaderPalette();
   const paragraphs = useMemo(() => splitParagraphs(body), [body]);
   const position = useChapterPosition({
     context,
+    entry,
     paragraphs,
-    progressSnapshot,
     onUserScroll: () => hideBars(),
     onOpenChapter: actions.openChapter,
   });
@@ -77,12 +76,12 @@ export function ChapterView(props: ChapterViewProps) {
   );
 
   function renderBottomControls() {
-    const barProps = { context, percent: position.percent };
-    if (isListening) return <ReadAloudBar {...barProps} onStop={stopListening} />;
-    if (!areBarsVisible) return <StatusStrip {...barProps} onPress={toggleBars} />;
+    const props = { context, percent: position.percent };
+    if (isListening) return <ReadAloudBar {...props} onStop={stopListening} />;
+    if (!areBarsVisible) return <StatusStrip {...props} onPress={toggleBars} />;
     return (
       <BottomBar
-        {...barProps}
+        {...props}
         onSeek={position.seekToPercent}
         actions={{
           ...actions,

@@ -17,6 +17,7 @@ type ReaderProps = { work: WorkDetail; chapterId: string; workQuery: UseQueryRes
 /** Holds what outlives a chapter: the drawer, the settings sheet and whether read aloud is on. */
 export function Reader({ work, chapterId, workQuery }: ReaderProps) {
   const context = useMemo(() => findChapterContext(work, chapterId), [work, chapterId]);
+  const [entry] = useState({ chapterId, serverProgress: work.viewer.progress });
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const [isListening, setIsListening] = useState(false);
@@ -47,6 +48,7 @@ export function Reader({ work, chapterId, workQuery }: ReaderProps) {
       <ChapterLoader
         key={chapterId}
         context={context}
+        entry={entry}
         isListening={isListening}
         actions={actions}
       />

@@ -84,7 +84,7 @@ describe('the form', () => {
     );
   });
 
-  it('keeps a warning that another device adds while the sheet is open', async () => {
+  it('shows a warning that another device adds while the sheet is open', async () => {
     const { getServerWork } = await openWork();
     await pressButton('Warnings, None');
     getServerWork().warnings = ['violence'];

@@ -6,6 +6,7 @@ import {
   getChapterLabel,
   type ChapterContext,
 } from '@/lib/reader/chapterContext';
+import type { ReaderEntry } from '@/lib/reader/readerEntry';
 import {
   FINISHED_PCT,
   findParagraphPosition,
@@ -20,27 +21,32 @@ import type { Paragraph } from '@/lib/text/paragraphs';
 import { showToast } from '@/lib/toast';
 import { useReading } from '@/providers/readingProvider';
 
-import type { ProgressSnapshot } from './useProgressSnapshot';
 import { useProgressWriter } from './useProgressWriter';
 import { useRemoteProgress } from './useRemoteProgress';
 import { useScrollAnchor } from './useScrollAnchor';
 
 type Options = {
   context: ChapterContext;
+  entry: ReaderEntry;
   paragraphs: Paragraph[];
-  progressSnapshot: ProgressSnapshot;
   onUserScroll: () => void;
   onOpenChapter: (chapterId: string) => void;
 };
 
-function getOpening(recorder: ProgressRecorder, options: Options) {
-  const { context, paragraphs, progressSnapshot } = options;
+/**
+ * A refetch can finish between entering the Reader and loading the text. If it brings progress in
+ * another chapter, the opening must not replace that progress, which is offered instead.
+ */
+function getKnownServerProgress({ work, chapter }: ChapterContext, entry: ReaderEntry) {
+  const { progress } = work.viewer;
+  const isUnknown = chapter.id === entry.chapterId && progress?.chapterId !== chapter.id;
+  return isUnknown ? entry.serverProgress : progress;
+}
+
+function getOpening(recorder: ProgressRecorder, { context, entry, paragraphs }: Options) {
   const { work, chapter, nextChapter } = context;
   const record = recorder.getRecord(work.id);
-  // Progress in another chapter that arrived after the snapshot is offered by useRemoteProgress.
-  const isInThisChapter = work.viewer.progress?.chapterId === chapter.id;
-  const serverProgress = isInThisChapter ? work.viewer.progress : progressSnapshot.serverProgress;
-  const progress = selectNewestProgress(record?.progress, serverProgress);
+  const progress = selectNewestProgress(record?.progress, getKnownServerProgress(context, entry));
   const saved = findOpeningPosition({
     chapterId: chapter.id,
     isLastChapter: !nextChapter,
@@ -56,7 +62,7 @@ function getOpening(recorder: ProgressRecorder, options: Options) {
 
 /** Opens the chapter at its saved position and saves every later move. */
 export function useChapterPosition(options: Options) {
-  const { context, paragraphs, progressSnapshot, onUserScroll, onOpenChapter } = options;
+  const { context, entry, paragraphs, onUserScroll, onOpenChapter } = options;
   const { work, chapter } = context;
   const { progress: recorder } = useReading();
   const recordPosition = useProgressWriter();
@@ -76,19 +82,27 @@ export function useChapterPosition(options: Options) {
     onUserScroll();
   });
 
-  const saveOpening = useEffectEvent(() => {
+  /** Not debounced: the next chapter reads the progress before this one's unmount would save it. */
+  function saveOpening(changes?: { offsetPct: number }) {
+    const textPosition = toTextPosition(paragraphs, opening.position);
+    const position = { ...getChapterLabel(context), ...textPosition, ...changes };
+    // Changing chapters inside the Reader is a move.
+    const record = chapter.id === entry.chapterId ? recorder.recordEntry : recorder.recordProgress;
+    record(work.id, position, opening.progress);
+  }
+
+  const saveOpeningIfChanged = useEffectEvent(() => {
     // Reopening the saved chapter writes nothing, so it cannot override another device's progress.
-    if (opening.progress?.chapterId === chapter.id) return;
-    const position = {
-      ...getChapterLabel(context),
-      ...toTextPosition(paragraphs, opening.position),
-    };
-    // An opening takes the earliest time that follows the known progress, so it loses to any
-    // progress that this device has not fetched yet.
-    const time = opening.progress ? 0 : progressSnapshot.fetchTime;
-    recorder.recordProgress(work.id, position, opening.progress, time);
+    if (opening.progress?.chapterId !== chapter.id) saveOpening();
   });
-  useEffect(() => saveOpening(), []);
+  useEffect(() => saveOpeningIfChanged(), []);
+
+  /** A chapter that fits on the screen has no scrolling that could finish it. */
+  function finishIfWhollyVisible() {
+    if (percent >= FINISHED_PCT || !anchor.isWholeTextVisible()) return;
+    setPercent(FINISHED_PCT);
+    saveOpening({ offsetPct: FINISHED_PCT });
+  }
 
   useRemoteProgress(work, opening.progress, (remote) => {
     if (remote.chapterId === chapter.id) {
@@ -107,8 +121,7 @@ export function useChapterPosition(options: Options) {
   }
 
   return {
-    // A chapter that fits on the screen has no scrolling that could finish it.
-    listProps: { ...listProps, onLoad: () => anchor.isWholeTextVisible() && markFinished() },
+    listProps: { ...listProps, onLoad: finishIfWhollyVisible },
     markFinished,
     percent,
     isResumed: opening.offsetPct > 0,

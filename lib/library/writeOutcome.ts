@@ -24,12 +24,10 @@ function applyToPages(data: LibraryPages, write: Write, view: LibraryView): Libr
 
 /** A query that is not on screen is not refetched, and the device can be offline by its next use. */
 function applyToCache(queryClient: QueryClient, write: Write) {
-  const workKey = queryKeys.work(write.workId);
-  // The rest of the work, such as its progress, is no newer than before.
-  const updatedAt = queryClient.getQueryState(workKey)?.dataUpdatedAt;
-  queryClient.setQueryData<WorkDetail>(workKey, (work) => work && applyViewerWrite(work, write), {
-    updatedAt,
-  });
+  queryClient.setQueryData<WorkDetail>(
+    queryKeys.work(write.workId),
+    (work) => work && applyViewerWrite(work, write),
+  );
   for (const view of UNFILTERED_VIEWS) {
     queryClient.setQueryData<LibraryPages>(
       queryKeys.library({ view, query: '' }),

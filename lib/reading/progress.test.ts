@@ -18,6 +18,18 @@ describe('selectNewestProgress', () => {
     expect(selectNewestProgress(phoneProgress, echo)).toBe(phoneProgress);
   });
 
+  it('selects a move over a later opening that did not know of it', () => {
+    const opening = { updatedAt: '2027-01-10T11:00:00Z', movedAt: tabletProgress.updatedAt };
+
+    expect(selectNewestProgress(opening, phoneProgress)).toBe(phoneProgress);
+  });
+
+  it('selects an opening over the move that it knew of', () => {
+    const opening = { updatedAt: '2027-01-10T11:00:00Z', movedAt: phoneProgress.updatedAt };
+
+    expect(selectNewestProgress(phoneProgress, opening)).toBe(opening);
+  });
+
   it('returns null when the work was never opened', () => {
     expect(selectNewestProgress(undefined, null)).toBeNull();
   });

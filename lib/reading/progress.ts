@@ -5,24 +5,36 @@ export type ReadingProgress = TextPosition & {
   /** The chapter's sort index, which locates its neighbours after it is unpublished or deleted. */
   chapterIndex: number;
   updatedAt: string;
+  /** Set if the position comes from entering the Reader: the time of the last known move. */
+  movedAt?: string;
 };
 
 /** Carries the chapter's label, so the Library can show it without the chapter list. */
 export type LocalProgress = ReadingProgress & { chapterTitle: string; chapterNumber: number };
 
-type Timestamped = { updatedAt: string };
+type Timestamped = Pick<ReadingProgress, 'updatedAt' | 'movedAt'>;
 
-/** The newest `updatedAt` wins. A tie is this device's own write, returned by the server. */
+/** Returns the time of the reader's last move, or the epoch for a work without progress. */
+export function getMoveTimestamp(progress: Timestamped | null): string {
+  return progress ? (progress.movedAt ?? progress.updatedAt) : new Date(0).toISOString();
+}
+
+/**
+ * The newest move wins, and then the newest `updatedAt`. A tie is this device's own write,
+ * returned by the server.
+ */
 export function selectNewestProgress<Local extends Timestamped, Server extends Timestamped>(
   local: Local | null | undefined,
   server: Server | null | undefined,
 ): Local | Server | null {
   if (!local || !server) return local ?? server ?? null;
-  return Date.parse(server.updatedAt) > Date.parse(local.updatedAt) ? server : local;
+  const moveDifference = Date.parse(getMoveTimestamp(server)) - Date.parse(getMoveTimestamp(local));
+  const updateDifference = Date.parse(server.updatedAt) - Date.parse(local.updatedAt);
+  return (moveDifference || updateDifference) > 0 ? server : local;
 }
 
-/** Returns `time`, or the first millisecond after `previous` when that is later. */
-export function createProgressTimestamp(previous: Timestamped | null, time = Date.now()): string {
+/** Returns the current time, or a time after `previous` when this device's clock is behind it. */
+export function createProgressTimestamp(previous: Timestamped | null): string {
   const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-  return new Date(Math.max(time, earliestTime)).toISOString();
+  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
 }

@@ -9,6 +9,7 @@ import type { Write } from '@/lib/sync/writes';
 
 import {
   createProgressTimestamp,
+  getMoveTimestamp,
   selectNewestProgress,
   type LocalProgress,
   type ReadingProgress,
@@ -20,6 +21,8 @@ type Dependencies = {
   enqueueWrite: (write: Write) => Promise<void>;
   onStorageError: (error: unknown) => void;
 };
+
+type Position = Omit<LocalProgress, 'updatedAt' | 'movedAt'>;
 
 type RecorderState = {
   isLoaded: boolean;
@@ -47,7 +50,7 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
   }
 
   async function enqueueProgress(workId: string, progress: LocalProgress) {
-    const { chapterId, offsetPct, anchorText, updatedAt } = progress;
+    const { chapterId, offsetPct, anchorText, updatedAt, movedAt } = progress;
     await enqueueWrite({
       kind: 'saveProgress',
       workId,
@@ -55,6 +58,7 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
       offsetPct,
       anchorText,
       updatedAt,
+      movedAt,
     });
     const record = getRecord(workId);
     if (record?.progress === progress) setRecord(workId, { ...record, isQueued: true });
@@ -70,6 +74,24 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
   const scheduleEnqueue = debounce(enqueueChangedProgress, PROGRESS_WRITE_INTERVAL_MS, {
     maxWait: PROGRESS_WRITE_INTERVAL_MS,
   });
+
+  function storePosition(
+    workId: string,
+    position: Position,
+    serverProgress: ReadingProgress | null,
+    { isMove }: { isMove: boolean },
+  ) {
+    const storedRecord = getRecord(workId);
+    const previous = selectNewestProgress(storedRecord?.progress, serverProgress);
+    const progress = {
+      ...position,
+      updatedAt: createProgressTimestamp(previous),
+      movedAt: isMove ? undefined : getMoveTimestamp(previous),
+    };
+    const record = storedRecord ?? applyOpening(undefined, position.chapterId, progress.updatedAt);
+    setRecord(workId, applyProgress(record, progress, previous));
+    scheduleEnqueue();
+  }
 
   return {
     store,
@@ -96,20 +118,12 @@ export function createProgressRecorder({ database, enqueueWrite, onStorageError 
       enqueueWrite(write).catch(onStorageError);
     },
 
-    recordProgress(
-      workId: string,
-      position: Omit<LocalProgress, 'updatedAt'>,
-      serverProgress: ReadingProgress | null,
-      time = Date.now(),
-    ) {
-      const storedRecord = getRecord(workId);
-      const previous = selectNewestProgress(storedRecord?.progress, serverProgress);
-      const progress = { ...position, updatedAt: createProgressTimestamp(previous, time) };
-      const record =
-        storedRecord ?? applyOpening(undefined, position.chapterId, progress.updatedAt);
-      setRecord(workId, applyProgress(record, progress, previous));
-      scheduleEnqueue();
-    },
+    recordProgress: (workId: string, position: Position, serverProgress: ReadingProgress | null) =>
+      storePosition(workId, position, serverProgress, { isMove: true }),
+
+    /** Records where the Reader was entered. It loses to a move that this device has not fetched. */
+    recordEntry: (workId: string, position: Position, serverProgress: ReadingProgress | null) =>
+      storePosition(workId, position, serverProgress, { isMove: false }),
 
     flushProgress: () => scheduleEnqueue.flush(),
 

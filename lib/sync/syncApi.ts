@@ -36,8 +36,8 @@ function sendWrite(api: ApiClient, write: Write): Promise<unknown> {
     case 'restoreChapter':
       return api.post('/chapters/{id}/restore', withId(write.chapterId));
     case 'saveProgress': {
-      const { chapterId, offsetPct, anchorText, updatedAt } = write;
-      const body = { workId, chapterId, offsetPct, anchorText, updatedAt };
+      const { chapterId, offsetPct, anchorText, updatedAt, movedAt } = write;
+      const body = { workId, chapterId, offsetPct, anchorText, updatedAt, movedAt };
       return api.put('/progress', { body });
     }
     case 'recordRead': {

@@ -1,4 +1,4 @@
-import type { ClaimRequest, LibraryEntry, WorkPatch } from '@/lib/api/schema.gen';
+import type { ClaimRequest, ProgressRequest, LibraryEntry, WorkPatch } from '@/lib/api/schema.gen';
 
 type Queued<Kind extends string, Fields = unknown> = { kind: Kind; workId: string } & Fields;
 
@@ -18,10 +18,7 @@ type TrashedItem = { title: string; wordCount: number; at: string };
 type PendingEntry = { entry: LibraryEntry };
 
 type ReadingWrite =
-  | Queued<
-      'saveProgress',
-      { chapterId: string; offsetPct: number; anchorText?: string; updatedAt: string }
-    >
+  | Queued<'saveProgress', Omit<ProgressRequest, 'workId'>>
   | Queued<'recordRead', PendingEntry & { chapterId: string; readAt: string }>
   | Queued<'setSaved', (PendingEntry & { isSaved: true }) | { isSaved: false }>
   | Queued<'setRating', { stars: number | null }>

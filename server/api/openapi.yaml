@@ -1165,6 +1165,7 @@ components:
         offsetPct: { type: number, format: double }
         anchorText: { type: string }
         updatedAt: { type: string, format: date-time }
+        movedAt: { type: string, format: date-time, description: 'As in ProgressRequest' }
     Chapter:
       description: The published copy of a chapter.
       type: object
@@ -1221,6 +1222,12 @@ components:
         offsetPct: { type: number, format: double, minimum: 0, maximum: 100 }
         anchorText: { type: string, maxLength: 200 }
         updatedAt: { type: string, format: date-time }
+        movedAt:
+          type: string
+          format: date-time
+          description: >-
+            When the reader last moved in the work, as far as the device knows; by default updatedAt.
+            The newest movedAt wins between devices, and then the newest updatedAt.
     ReadEventRequest:
       type: object
       required: [chapterId]

@@ -42,3 +42,15 @@ func TestWorkOfSchemaVersion6IsFoundAndReadAfterUpgrade(t *testing.T) {
 	assert.Equal(t, chapter.WorkID, results.Items[0].ID)
 	assert.Equal(t, "The tide turned.", chapter.Body)
 }
+
+func TestProgressOfSchemaVersion6IsReadAfterUpgrade(t *testing.T) {
+	server := upgradeServer(t, 6, "testdata/schema_version_6.sql")
+	const email = "author@example.com"
+	signIn := testutil.JSON{"email": email, "code": server.ReceiveEmailCode(email)}
+	session := testutil.Decode[struct{ Token string }](server.Anonymous.Post("/auth/email/verify", signIn))
+
+	work := testutil.Decode[api.WorkDetail](server.NewClient(session.Token).Get("/works/00000000-0000-4000-8000-000000000003"))
+
+	require.NotNil(t, work.Viewer.Progress)
+	assert.InDelta(t, 40, work.Viewer.Progress.OffsetPct, 0)
+}

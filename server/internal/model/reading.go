@@ -14,7 +14,7 @@ type LibraryEntry struct {
 	LastOpenedAt time.Time
 }
 
-// ReadingProgress is a user's position in a work. UpdatedAt comes from the device.
+// ReadingProgress is a user's position in a work. Its times come from the device.
 type ReadingProgress struct {
 	UserID       uuid.UUID `gorm:"primaryKey"`
 	WorkID       uuid.UUID `gorm:"primaryKey"`
@@ -23,6 +23,8 @@ type ReadingProgress struct {
 	OffsetPct    float64
 	AnchorText   string
 	UpdatedAt    time.Time `gorm:"autoUpdateTime:false"`
+	// MovedAt is nil when it equals UpdatedAt.
+	MovedAt *time.Time
 }
 
 // TableName implements GORM's Tabler, because the default would be "reading_progresses".

@@ -16,16 +16,22 @@ import (
 // keepNewestProgress replaces the stored position unless it is newer than the incoming one.
 var keepNewestProgress = clause.OnConflict{
 	Columns:   []clause.Column{{Name: "user_id"}, {Name: "work_id"}},
-	DoUpdates: clause.AssignmentColumns([]string{"chapter_id", "chapter_index", "offset_pct", "anchor_text", "updated_at"}),
-	Where:     clause.Where{Exprs: []clause.Expression{clause.Expr{SQL: "reading_progress.updated_at <= excluded.updated_at"}}},
+	DoUpdates: clause.AssignmentColumns([]string{"chapter_id", "chapter_index", "offset_pct", "anchor_text", "updated_at", "moved_at"}),
+	Where: clause.Where{Exprs: []clause.Expression{clause.Expr{SQL: `
+		(coalesce(reading_progress.moved_at, reading_progress.updated_at), reading_progress.updated_at)
+			<= (coalesce(excluded.moved_at, excluded.updated_at), excluded.updated_at)`}}},
 }
 
-// SaveProgress stores the viewer's position in a readable work. Between devices the newest updatedAt wins.
+// SaveProgress stores the viewer's position in a readable work. Between devices the newest movedAt wins,
+// and then the newest updatedAt.
 func (h *Handler) SaveProgress(ctx context.Context, request api.SaveProgressRequestObject) (api.SaveProgressResponseObject, error) {
 	db, viewer, body := h.db.WithContext(ctx), access.GetViewer(ctx), request.Body
 	// A zone offset can move year 0 to a negative year, which no response could encode.
 	if body.UpdatedAt.Unix() < 0 {
 		return nil, apperror.InvalidField("updatedAt", "must not be before 1970")
+	}
+	if body.MovedAt != nil && body.MovedAt.Unix() < 0 {
+		return nil, apperror.InvalidField("movedAt", "must not be before 1970")
 	}
 
 	// A chapter that was withdrawn while the reader was offline still marks how far they got.
@@ -60,6 +66,9 @@ func (h *Handler) SaveProgress(ctx context.Context, request api.SaveProgressRequ
 	}
 	if body.AnchorText != nil {
 		progress.AnchorText = *body.AnchorText
+	}
+	if body.MovedAt != nil && body.MovedAt.Before(progress.UpdatedAt) {
+		progress.MovedAt = body.MovedAt
 	}
 	if err := db.Clauses(keepNewestProgress).Create(&progress).Error; err != nil {
 		return nil, err

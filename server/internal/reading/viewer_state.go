@@ -13,7 +13,7 @@ import (
 
 // viewerStateColumns is the select list of viewerState, over the tables that joinViewerState adds.
 const viewerStateColumns = `library_entries.work_id IS NOT NULL, reading_progress.chapter_id, reading_progress.chapter_index,
-	reading_progress.offset_pct, reading_progress.anchor_text, reading_progress.updated_at`
+	reading_progress.offset_pct, reading_progress.anchor_text, reading_progress.updated_at, reading_progress.moved_at`
 
 // viewerState is the result of outer joins: the progress columns are NULL when the viewer has no progress.
 type viewerState struct {
@@ -23,10 +23,11 @@ type viewerState struct {
 	offsetPct    sql.Null[float64]
 	anchorText   sql.Null[string]
 	updatedAt    sql.Null[time.Time]
+	movedAt      *time.Time
 }
 
 func (s *viewerState) listTargets() []any {
-	return []any{&s.isSaved, &s.chapterID, &s.chapterIndex, &s.offsetPct, &s.anchorText, &s.updatedAt}
+	return []any{&s.isSaved, &s.chapterID, &s.chapterIndex, &s.offsetPct, &s.anchorText, &s.updatedAt, &s.movedAt}
 }
 
 func (s *viewerState) toProgress() *api.ReadingProgress {
@@ -39,6 +40,7 @@ func (s *viewerState) toProgress() *api.ReadingProgress {
 		OffsetPct:    s.offsetPct.V,
 		AnchorText:   s.anchorText.V,
 		UpdatedAt:    s.updatedAt.V,
+		MovedAt:      s.movedAt,
 	}
 }
 

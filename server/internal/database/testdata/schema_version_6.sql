@@ -1,4 +1,4 @@
--- A published work, as a release with migrations 1 to 6 stores it.
+-- A published work and a reading position, as a release with migrations 1 to 6 stores them.
 INSERT INTO accounts (id, email, created_at) VALUES ('00000000-0000-4000-8000-000000000001', 'author@example.com', '2026-01-01');
 
 INSERT INTO users (id, auth_id, birth_date, handle, display_name, reading_languages, terms_accepted_at, created_at)
@@ -17,3 +17,7 @@ VALUES ('00000000-0000-4000-8000-000000000004', '00000000-0000-4000-8000-0000000
 
 INSERT INTO work_search_documents (id, terms)
 VALUES ('00000000-0000-4000-8000-000000000003', $$'enc:fantasy' 'enn:s' 'enn:sa' 'enn:sal' 'enn:salt'$$);
+
+INSERT INTO reading_progress (user_id, work_id, chapter_id, chapter_index, offset_pct, anchor_text, updated_at)
+VALUES ('00000000-0000-4000-8000-000000000002', '00000000-0000-4000-8000-000000000003', '00000000-0000-4000-8000-000000000004', 0,
+    40, 'The tide turned.', '2026-01-02');

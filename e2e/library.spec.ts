@@ -61,7 +61,11 @@ test('a new chapter is counted until the work is opened', async ({ app, page }) 
   await page.getByRole('button', { name: /^Two,/ }).click();
   await expect(page.getByText('More.', { exact: true })).toBeVisible();
   await page.goBack();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: '2 chapters' })).toBeVisible();
+  // The Reader's top bar stays in the page during its exit animation.
+  const backButton = page.getByRole('button', { name: 'Back' });
+  await expect(backButton).toHaveCount(1);
+  await backButton.click();
 
   await expect(page.getByText('No new chapters.')).toBeVisible();
 });

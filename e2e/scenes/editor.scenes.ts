@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 
 import type { App } from '../support/app';
 import {
@@ -127,6 +128,23 @@ defineScene('editor-menu', async ({ app, page }) => {
 defineScene('editor-publish-chapter', async ({ app, page }) => {
   await openEditor(app, await createChapter(false));
   await page.getByRole('switch', { name: 'Publish chapter' }).click();
+});
+
+defineScene('editor-schedule-cancelled', async ({ app, page }) => {
+  const chapter = await createChapter();
+  const { api } = chapter.author;
+  const params = { path: { id: chapter.chapterId } };
+  await api.post('/chapters/{id}/unpublish', { params });
+  const scheduledAt = addDays(new Date(), 7).toISOString();
+  const body = { revision: 1, rightsConfirmed: true, scheduledAt };
+  await api.post('/chapters/{id}/publish', { params, body });
+  await pushBody(chapter, `${BODY} sleeve.`);
+  await openEditor(app, chapter);
+  await pressButton(page, 'Update scheduled text');
+  await api.delete('/chapters/{id}/schedule', { params });
+  await expect(page.getByText('Update scheduled text')).toBeHidden();
+  await pressButton(page, 'Update');
+  await expect(page.getByText('This chapter is no longer scheduled.')).toBeVisible();
 });
 
 defineScene('editor-conflict', async ({ app, page }) => {

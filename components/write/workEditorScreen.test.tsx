@@ -96,6 +96,22 @@ describe('the form', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps another device’s warning when the sheet closes without a change', async () => {
+    const { getServerWork } = await openWork();
+    await pressButton('Warnings, None');
+    getServerWork().warnings = ['violence'];
+    await act(async () => getLatestSocket().acceptConnection());
+    await screen.findByLabelText('Warnings, Violence', { includeHiddenElements: true });
+
+    await pressButton('Done');
+
+    // Writes are sent in order, so a change of warnings would arrive before the title.
+    await screen.findByLabelText('Title');
+    enterText('Title', 'Ash');
+    await waitFor(() => expect(getServerWork().title).toBe('Ash'));
+    expect(getServerWork().warnings).toEqual(['violence']);
+  });
+
   it('does not let a minor choose Mature', async () => {
     const birthDate = formatCalendarDate(subYears(new Date(), 17));
     await openWork({}, { user: buildUser({ birthDate }) });

@@ -157,6 +157,25 @@ defineScene('editor-conflict', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Keep mine' })).toBeVisible();
 });
 
+defineScene('work-editor-publish-conflict', async ({ app, page }) => {
+  const chapter = await createTestChapter({
+    title: 'The Ferry Ledger',
+    chapters,
+    isPublished: false,
+  });
+  await app.open(`/write/${chapter.work.id}`, chapter.author);
+  await pressButton(page, /^The Landing/);
+  await expect(getStatusBadge(page)).toHaveText('Synced');
+  await app.goOffline();
+  await getBodyInput(page).fill('The ferry came in late.');
+  await pushBody(chapter, 'The ferry came in early.');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Publish');
+  await expect(page.getByRole('checkbox', { name: 'The Landing' })).toBeChecked();
+  await app.goOnline();
+  await expect(page.getByText('Resolve its conflict first')).toBeVisible();
+});
+
 defineScene('version-history', ({ app }) => openVersionHistory(app));
 
 defineScene('version-history-empty', async ({ app, page }) => {

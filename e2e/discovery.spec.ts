@@ -102,6 +102,25 @@ test('the filter sheet narrows Discover to complete works', async ({ app, page, 
   await expect(getWorkButton(page, ongoing.title)).toHaveCount(0);
 });
 
+test('a tap on the backdrop does not dismiss a sheet that is still opening', async ({
+  app,
+  page,
+  backend,
+}) => {
+  await app.open('/discover', await backend.createUser());
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[role=dialog]')) return;
+      observer.disconnect();
+      (document.elementFromPoint(20, 20) as HTMLElement).click();
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+
+  await expect(page.getByRole('button', { name: 'Show stories' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a sheet opens and closes under reduced motion', async ({ app, page, backend }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open('/discover', await backend.createUser());

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { memo, useContext, useEffect, useId, useRef, type ReactNode } from 'react';
+import { memo, useContext, useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -85,6 +85,7 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const registerSheet = useContext(RegisterSheetContext);
+  const [hasEntered, setHasEntered] = useState(false);
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = isBackdropClear ? 0 : BACKDROP_OPACITY;
   const backdropStyle = useAnimatedStyle(() => ({
@@ -139,6 +140,7 @@ function SheetOverlay({
         activeOffsetY={DRAG_ACTIVE_OFFSET_Y}
         failOffsetX={DRAG_FAIL_OFFSET_X}
         keyboardBlurBehavior="restore"
+        onChange={() => setHasEntered(true)}
         onClose={requestClose}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
@@ -146,6 +148,8 @@ function SheetOverlay({
       >
         {children}
       </BottomSheet>
+      {/* The second tap of a double tap would dismiss the sheet, or press a button that moves past. */}
+      {!hasEntered && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { AppState } from 'react-native';
 
 import type { ApiClient } from '@/lib/api/client';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/syncEngine';
 import {
@@ -25,7 +26,7 @@ function createAccountEngine(accountId: string, api: ApiClient, queryClient: Que
     onWriteDeferred: deferralNotice.show,
     onSavedToTrash() {
       showToast('The chapter you wrote in is in the trash. Restore it there to get your text.');
-      void queryClient.invalidateQueries({ queryKey: queryKeys.trash() });
+      void invalidateQueryKeys(queryClient, [queryKeys.trash()]);
     },
     onPublicationChanged: (workId) => invalidatePublicQueries(queryClient, workId),
   });

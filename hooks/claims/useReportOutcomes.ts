@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { useWriteSettled } from '@/hooks/sync/useWriteSettled';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { storeRefusedReport } from '@/lib/claims/refusedReports';
 import { showToast } from '@/lib/toast';
 import { useSync } from '@/providers/syncProvider';
@@ -35,6 +36,6 @@ export function useReportOutcomes() {
     const refusalMessage = getErrorMessage(error, REFUSAL_MESSAGES);
     showToast(`Your report wasn’t sent. ${refusalMessage}`, { tone: 'error', action: VIEW_ACTION });
     await storeRefusedReport(storage, { claim, subjectName, refusalMessage });
-    await queryClient.invalidateQueries({ queryKey: REFUSED_REPORTS_QUERY_KEY });
+    await invalidateQueryKeys(queryClient, [REFUSED_REPORTS_QUERY_KEY]);
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePendingWrites } from '@/hooks/sync/usePendingWrites';
 import { showRefusalToast } from '@/lib/api/errorToast';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import {
   listRefusedReports,
   removeRefusedReport,
@@ -34,7 +35,7 @@ export function useDiscardRefusedReport() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (claimId: string) => removeRefusedReport(storage, claimId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: REFUSED_REPORTS_QUERY_KEY }),
+    onSuccess: () => invalidateQueryKeys(queryClient, [REFUSED_REPORTS_QUERY_KEY]),
     onError: showRefusalToast,
   }).mutate;
 }

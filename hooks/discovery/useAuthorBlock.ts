@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { showRefusalToast } from '@/lib/api/errorToast';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Author } from '@/lib/api/schema.gen';
 import { invalidateDiscoveryResults } from '@/lib/discovery/invalidateResults';
@@ -24,7 +25,7 @@ export function useAuthorBlock(author: Author) {
     },
     async onSuccess(_response, isNowBlocked) {
       invalidateDiscoveryResults(queryClient);
-      await queryClient.invalidateQueries({ queryKey: queryKeys.contentFilters() });
+      await invalidateQueryKeys(queryClient, [queryKeys.contentFilters()]);
       showToast(`${author.displayName} is ${isNowBlocked ? 'blocked' : 'unblocked'}.`, {
         action: { label: 'Undo', onPress: () => setBlocked(!isNowBlocked) },
       });

@@ -1,5 +1,6 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { flattenPages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { LibraryEntryList, LibraryView, WorkDetail } from '@/lib/api/schema.gen';
@@ -36,6 +37,12 @@ function applyToCache(queryClient: QueryClient, write: Write) {
   }
 }
 
+function invalidateQuery(queryClient: QueryClient, queryKey: QueryKey, shouldRefetch: boolean) {
+  return shouldRefetch
+    ? invalidateQueryKeys(queryClient, [queryKey])
+    : queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
 /** Resolves once the cached work and Library show the result of a reader's write. */
 export async function applyReaderOutcome(queryClient: QueryClient, { write, error }: WriteOutcome) {
   // Progress is sent every few seconds, and screens take it from the device's own record.
@@ -45,13 +52,7 @@ export async function applyReaderOutcome(queryClient: QueryClient, { write, erro
   // A work lists all of its chapters, up to 1 MB: too much to refetch for each one that is read.
   const shouldRefetchWork = error !== null || !isAutomaticWrite(write);
   await Promise.all([
-    queryClient.invalidateQueries({
-      queryKey: queryKeys.work(write.workId),
-      refetchType: shouldRefetchWork ? 'active' : 'none',
-    }),
-    queryClient.invalidateQueries({
-      queryKey: queryKeys.library(),
-      refetchType: isProgress ? 'none' : 'active',
-    }),
+    invalidateQuery(queryClient, queryKeys.work(write.workId), shouldRefetchWork),
+    invalidateQuery(queryClient, queryKeys.library(), !isProgress),
   ]);
 }

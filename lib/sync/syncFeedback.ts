@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { invalidateQueryKeys } from '@/lib/api/invalidateQueryKeys';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { applyReaderOutcome } from '@/lib/library/writeOutcome';
 import type { WriteOutcome } from '@/lib/sync/writeQueue';
@@ -28,9 +29,7 @@ const REFUSAL_MESSAGES: Record<WriteKind, string | null> = {
 export function invalidatePublicQueries(queryClient: QueryClient, workId: string) {
   const workKeys = [queryKeys.work(workId), queryKeys.publicationRecords(workId)];
   const listKeys = [queryKeys.author(), queryKeys.works(), queryKeys.search()];
-  for (const queryKey of [...workKeys, ...listKeys]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  void invalidateQueryKeys(queryClient, [...workKeys, ...listKeys]);
 }
 
 /** Resolves once the queries on screen show the write's result. */
@@ -40,11 +39,11 @@ export async function handleWriteOutcome(queryClient: QueryClient, { write, erro
     showToast(`${refusalMessage} ${getErrorMessage(error)}`, { tone: 'error' });
   }
   if (write.kind === 'fileClaim') {
-    return queryClient.invalidateQueries({ queryKey: queryKeys.claims() });
+    return invalidateQueryKeys(queryClient, [queryKeys.claims()]);
   }
   if (!isAuthoringWrite(write)) return applyReaderOutcome(queryClient, { write, error });
   invalidatePublicQueries(queryClient, write.workId);
-  return queryClient.invalidateQueries({ queryKey: queryKeys.trash() });
+  return invalidateQueryKeys(queryClient, [queryKeys.trash()]);
 }
 
 /** Tells the user about waiting writes once, and again only after a write has gone through. */

@@ -32,18 +32,20 @@ export function Checkbox({
       aria-checked={isChecked}
       disabled={disabled}
       onPress={() => onChange(!isChecked)}
-      className={cn('min-h-11 flex-row gap-3 py-3', className)}
+      // The description says why the row is disabled, so only the box and the label are dimmed.
+      className={cn('min-h-11 flex-row gap-3 py-3', disabled && 'opacity-100', className)}
     >
       <View
         className={cn(
           'h-[22px] w-[22px] items-center justify-center rounded-md border',
           isChecked ? 'border-accentFill bg-accentFill' : 'border-textTertiary',
+          disabled && 'opacity-40',
         )}
       >
         {isChecked && <Icon icon={Check} size={16} color="onAccent" />}
       </View>
       <View className="flex-1 items-start">
-        <Text>{label}</Text>
+        <Text color={disabled ? 'textTertiary' : 'textPrimary'}>{label}</Text>
         {description !== undefined && (
           <Text variant="caption" color="textTertiary">
             {description}

@@ -188,6 +188,7 @@ test('the same paragraph opens after the author inserts 30 paragraphs above it',
   await app.open(getChapterPath(work, 1), reader);
   await scrollDownToLabel(page, '1.45');
   await pressReaderControl(page, 'Back');
+  await expectServerParagraph(reader, work.id, '1.45');
   const body = `${buildChapterBody('New', 30)}\n\n${buildChapterBody(1)}`;
   await publishChapterText(author, { id, workId: work.id, title, body, baseRevision: revision });
 

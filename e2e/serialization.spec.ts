@@ -55,11 +55,12 @@ test('an author imports a novel and serializes it from two devices, one of them 
     const { chapters } = await author.api.get('/me/works/{id}', {
       params: { path: { id: workId } },
     });
-    const textResponse = tablet.page.waitForResponse(`**/me/chapters/${chapters[1]!.id}`, {
+    // Texts are fetched one by one, so the request for the third shows that the second is stored.
+    const thirdTextRequest = tablet.page.waitForRequest(`**/me/chapters/${chapters[2]!.id}`, {
       timeout: 0,
     });
     await tablet.open('/write', author);
-    await (await textResponse).finished();
+    await thirdTextRequest;
     await tablet.goOffline();
     await pressButton(tablet.page, new RegExp(`^${TITLE}`));
     await openChapter(tablet.page, 2);

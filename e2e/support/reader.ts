@@ -90,6 +90,10 @@ export function expectTopParagraph(page: Page, label: string | undefined) {
 export async function scrollText(page: Page, distance: number) {
   await page.mouse.move(150, 250);
   await page.mouse.wheel(0, distance);
+  // `wheel` resolves before the frame that scrolls.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
 }
 
 function getParagraphIndex(label: string | undefined) {
@@ -109,8 +113,10 @@ export async function scrollDownToLabel(page: Page, label: string) {
       ([element], direction) => element?.getBoundingClientRect().top ?? direction * innerHeight,
       isPassed ? -1 : 1,
     );
-    await scrollText(page, top + 4);
-    expect(Math.abs(top + 4)).toBeLessThan(2);
+    const distance = top + 4;
+    const isAligned = Math.abs(distance) < 2;
+    if (!isAligned) await scrollText(page, distance);
+    expect(isAligned, `paragraph ${label} is ${distance} px from the top`).toBe(true);
   }).toPass({ intervals: [150], timeout: 90_000 });
 }
 
@@ -133,7 +139,11 @@ export async function scrollToEnd(page: Page) {
 export async function pressReaderControl(page: Page, name: string) {
   const control = page.getByTestId('reader-page').getByRole('button', { name, exact: true });
   await expect(getStatusStrip(page).or(control).first()).toBeVisible();
-  if (await getStatusStrip(page).isVisible()) await getStatusStrip(page).click();
+  if (await getStatusStrip(page).isVisible()) {
+    // In a browser, a bar that fades out is a copy without handlers.
+    await expect(control).toHaveCount(0);
+    await getStatusStrip(page).click();
+  }
   await control.click();
 }
 

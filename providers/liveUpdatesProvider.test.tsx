@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { UNAUTHENTICATED_CLOSE_CODE } from '@/lib/live/liveSocket';
 import { buildClaim } from '@/test/claims';
 import { createFakeApi, createProblem } from '@/test/fakeApi';
-import { FakeSocket, getLatestSocket } from '@/test/fakeSocket';
+import { acceptSocket, FakeSocket, runOnOpenSocket } from '@/test/fakeSocket';
 import { renderRoute, setOnline } from '@/test/render';
 
 async function renderClaims() {
@@ -45,7 +45,7 @@ describe('live updates', () => {
     const items = [buildClaim('open', { viewerRole: 'author' })];
     api.on('get', '/me/claims', { items, nextPage: null });
 
-    act(() => getLatestSocket().acceptConnection());
+    await acceptSocket();
 
     expect(await screen.findByText('Report filed')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe('live updates', () => {
       throw createProblem('unauthenticated');
     });
 
-    act(() => getLatestSocket().close(UNAUTHENTICATED_CLOSE_CODE));
+    await runOnOpenSocket((socket) => socket.close(UNAUTHENTICATED_CLOSE_CODE));
 
     await waitFor(() => expect(getPathname()).toBe('/welcome'));
     expect(countOpenSockets()).toBe(0);

@@ -50,6 +50,17 @@ export function holdDraftWrites() {
   };
 }
 
+/** Makes draft writes fail, as on a full disk, until the returned function is called. */
+export function failDraftWrites() {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const storeItem = setItem.getMockImplementation()!;
+  setItem.mockImplementation(async (key, value) => {
+    if (key.includes('/draft/')) throw new Error('disk full');
+    return storeItem(key, value);
+  });
+  return () => void setItem.mockImplementation(storeItem);
+}
+
 export async function openEditor({ api, editorPath }: ServedWork) {
   const app = await renderRoute(editorPath, { api });
   await screen.findByLabelText('Chapter text');

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import type { LiveEvent } from '@/lib/api/schema.gen';
 
 /** Stands in for WebSocket. It stays in its connecting state until a test acts as the server. */
@@ -42,4 +44,17 @@ export function getLatestSocket(): FakeSocket {
   const socket = FakeSocket.instances.at(-1);
   if (!socket) throw new Error('No socket has been opened');
   return socket;
+}
+
+/** Waits first if the app has closed a socket that was not accepted in time, and not yet reconnected. */
+export function runOnOpenSocket(action: (socket: FakeSocket) => void) {
+  return waitFor(() => {
+    const socket = getLatestSocket();
+    if (socket.isClosed) throw new Error('The latest socket is closed');
+    action(socket);
+  });
+}
+
+export function acceptSocket() {
+  return runOnOpenSocket((socket) => socket.acceptConnection());
 }

@@ -1,5 +1,7 @@
 import type * as NodeCrypto from 'node:crypto';
 
+import type * as Sonner from 'sonner-native';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -54,6 +56,17 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     signIn: jest.fn(),
   },
 }));
+
+// A toast that expires on a real timer could be gone before a slow machine finds it.
+jest.mock('sonner-native', () => {
+  const sonner = jest.requireActual<typeof Sonner>('sonner-native');
+  for (const variant of ['info', 'success', 'warning', 'error'] as const) {
+    const showVariant = sonner.toast[variant];
+    sonner.toast[variant] = (title, options) =>
+      showVariant(title, { ...options, duration: Infinity });
+  }
+  return sonner;
+});
 
 // Jest has no native views, and a sheet warns when its scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, Slot, usePathname } from 'expo-router';
 import { getMockContext, type MockContextConfig } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
+import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/components/navigation/appProviders';
 import type { User } from '@/lib/api/schema.gen';
@@ -38,6 +39,8 @@ async function renderApp(routes: MockContextConfig, path: string, options: Rende
 
   // The sync engine and animations update the app on real timers, outside any act() call.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // The library keeps the previous test's toasts in a module variable.
+  toast.dismiss();
   api.install();
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
     listener(buildNetworkState(isOnline));

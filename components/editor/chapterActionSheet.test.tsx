@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createServedWork, openEditor, typeBody } from '@/test/editorFixtures';
 import { createProblem } from '@/test/fakeApi';
-import { getLatestSocket } from '@/test/fakeSocket';
+import { acceptSocket } from '@/test/fakeSocket';
 import { pressButton } from '@/test/press';
 
 const PUBLISHED = { published: true, publishedRevision: 1 };
@@ -96,7 +96,7 @@ describe('publishing from the editor', () => {
     await openEditor(served);
     await pressButton('Update scheduled text');
     Object.assign(served.chapter, { scheduledAt: null, scheduledRevision: null });
-    await act(async () => getLatestSocket().acceptConnection());
+    await acceptSocket();
     await waitFor(() =>
       expect(
         screen.queryByText('Update scheduled text', { includeHiddenElements: true }),

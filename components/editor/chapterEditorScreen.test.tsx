@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { MAX_CHAPTER_BODY_LENGTH } from '@/lib/text/limits';
 import {
   createServedWork,
+  failDraftWrites,
   getBodyInput,
   openEditor,
   OPENING,
@@ -46,11 +46,12 @@ describe('saving', () => {
   it('warns when the device write fails', async () => {
     await openEditor(createServedWork());
     typeBody('It rained.');
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+    const restoreWrites = failDraftWrites();
 
     fireEvent(getBodyInput(), 'blur');
 
     expect(await screen.findByText(/latest changes aren’t saved/)).toBeOnTheScreen();
+    restoreWrites();
   });
 
   it('names the limit and keeps the text when the chapter is too long', async () => {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 
 import { buildClaim } from '@/test/claims';
 import { createFakeApi, createProblem } from '@/test/fakeApi';
-import { getLatestSocket } from '@/test/fakeSocket';
+import { runOnOpenSocket } from '@/test/fakeSocket';
 import { buildSampleWork } from '@/test/library';
 import { pressButton } from '@/test/press';
 import { renderRoute, setOnline } from '@/test/render';
@@ -140,7 +140,9 @@ describe('Report', () => {
     fillCopyrightForm();
     api.on('get', '/works/{id}', refuseWith('not_found'));
 
-    act(() => getLatestSocket().deliverEvent({ type: 'work_unavailable', workId: work.id }));
+    await runOnOpenSocket((socket) =>
+      socket.deliverEvent({ type: 'work_unavailable', workId: work.id }),
+    );
 
     await waitFor(() => expect(api.getRequests('get', '/works/{id}')).toHaveLength(2));
     expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();

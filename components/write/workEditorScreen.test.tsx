@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { subYears } from 'date-fns/subYears';
 
 import { formatCalendarDate } from '@/lib/account/age';
 import { holdDraftWrites } from '@/test/editorFixtures';
 import { createProblem } from '@/test/fakeApi';
 import { createFakeAuthoringServer, type FakeAuthoringServer } from '@/test/fakeAuthoringServer';
-import { getLatestSocket } from '@/test/fakeSocket';
+import { acceptSocket } from '@/test/fakeSocket';
 import { pressButton } from '@/test/press';
 import { renderRoute, setOnline, type RenderOptions } from '@/test/render';
 import { buildUser } from '@/test/users';
@@ -89,7 +89,7 @@ describe('the form', () => {
     await pressButton('Warnings, None');
     getServerWork().warnings = ['violence'];
 
-    await act(async () => getLatestSocket().acceptConnection());
+    await acceptSocket();
 
     expect(
       await screen.findByRole('checkbox', { name: /Violence/, checked: true }),
@@ -100,7 +100,7 @@ describe('the form', () => {
     const { getServerWork } = await openWork();
     await pressButton('Warnings, None');
     getServerWork().warnings = ['violence'];
-    await act(async () => getLatestSocket().acceptConnection());
+    await acceptSocket();
     await screen.findByLabelText('Warnings, Violence', { includeHiddenElements: true });
 
     await pressButton('Done');

@@ -7,7 +7,7 @@ import { advanceTime, startDevice } from '@/test/syncDevice';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 200);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
-const TIMEOUT_MS_PER_SCHEDULE = 2_000;
+const TIMEOUT_MS_PER_SCHEDULE = 10_000;
 const SETTLING_ROUND_COUNT = 4;
 
 const choiceArbitrary = fc.constantFrom('mine' as const, 'server' as const);

@@ -54,9 +54,12 @@ func CreateDatabaseURL(t testing.TB) string {
 	require.NoError(t, err)
 	parsedURL, err := url.Parse(serverURL)
 	require.NoError(t, err)
+	options := parsedURL.Query()
+	// The default of 5 s can pass while other packages load the machine.
+	options.Set("connect_timeout", "60")
 	config := pgtestdb.Config{
 		DriverName: "pgx", Host: server.Host, Port: strconv.Itoa(int(server.Port)), User: server.User,
-		Password: server.Password, Database: "postgres", Options: parsedURL.RawQuery, ForceTerminateConnections: true,
+		Password: server.Password, Database: "postgres", Options: options.Encode(), ForceTerminateConnections: true,
 	}
 
 	pool, err := config.Connect()

@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { WorkDetail } from '@/lib/api/schema.gen';
 import { findChapterContext } from '@/lib/reader/chapterContext';
+import type { ReaderEntry } from '@/lib/reader/readerEntry';
 
 import { ChapterDrawer } from './chapterDrawer';
 import { ChapterLoader } from './chapterLoader';
@@ -12,12 +13,18 @@ import type { ReaderActions } from './readerActions';
 import { ReaderSettingsSheet } from './readerSettingsSheet';
 import { UnlistedChapter } from './unlistedChapter';
 
-type ReaderProps = { work: WorkDetail; chapterId: string; workQuery: UseQueryResult<WorkDetail> };
+type ReaderProps = {
+  work: WorkDetail;
+  chapterId: string;
+  workQuery: UseQueryResult<WorkDetail>;
+  /** Set when the Continue route chose the chapter. */
+  continueEntry?: ReaderEntry;
+};
 
 /** Holds what outlives a chapter: the drawer, the settings sheet and whether read aloud is on. */
-export function Reader({ work, chapterId, workQuery }: ReaderProps) {
+export function Reader({ work, chapterId, workQuery, continueEntry }: ReaderProps) {
   const context = useMemo(() => findChapterContext(work, chapterId), [work, chapterId]);
-  const [entry] = useState({ chapterId, serverProgress: work.viewer.progress });
+  const [entry] = useState(continueEntry ?? { chapterId, serverProgress: work.viewer.progress });
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const [isListening, setIsListening] = useState(false);

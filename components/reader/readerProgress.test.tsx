@@ -1,8 +1,11 @@
+import { QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { queryKeys } from '@/lib/api/queryKeys';
 import type { Chapter } from '@/lib/api/schema.gen';
-import { getLatestSocket } from '@/test/fakeSocket';
+import { continueReading } from '@/lib/navigation';
+import { acceptSocket } from '@/test/fakeSocket';
 import { pressButton } from '@/test/press';
 import { createSerial, openChapter } from '@/test/readerFixtures';
 import { renderRoute } from '@/test/render';
@@ -75,7 +78,7 @@ describe('Progress from another device', () => {
     await openChapter(2, { api, serial });
     await waitFor(() => expect(api.getRequests('post', '/read-events')).toHaveLength(1));
     serial.saveProgress(chapterNumber, offsetPct);
-    await act(async () => getLatestSocket().acceptConnection());
+    await acceptSocket();
   }
 
   it('moves to a newer position in the open chapter', async () => {
@@ -101,11 +104,7 @@ describe('Continue on a cached work that lacks another device’s progress', () 
     await renderRoute(`/work/${serial.workId}`, { api });
     await screen.findByText('3 chapters');
     serial.saveProgress(3, 25);
-    return {
-      api,
-      serial,
-      refetchWork: () => act(async () => getLatestSocket().acceptConnection()),
-    };
+    return { api, serial };
   }
 
   it.each([
@@ -125,15 +124,31 @@ describe('Continue on a cached work that lacks another device’s progress', () 
   });
 
   it('offers that progress when it arrives before the text', async () => {
-    const { api, serial, refetchWork } = await cacheStaleWork(1);
+    const { api, serial } = await cacheStaleWork(1);
     let sendText!: (chapter: Chapter) => void;
     const textResponse = new Promise<Chapter>((resolve) => (sendText = resolve));
     api.on('get', '/chapters/{id}', () => textResponse);
     await pressButton(/^Continue/);
-    await refetchWork();
+    await acceptSocket();
     await screen.findByText(/25%/, { includeHiddenElements: true });
 
     sendText(serial.getChapter(2));
+
+    expect(await screen.findByText('Go there')).toBeOnTheScreen();
+  });
+
+  it('offers that progress when it arrives just as the cached chapter is chosen', async () => {
+    const mountClient = jest.spyOn(QueryClient.prototype, 'mount');
+    const { api, serial } = await cacheStaleWork(1);
+    const queryClient = mountClient.mock.contexts.at(-1) as QueryClient;
+    api.on('get', '/works/{id}', () => new Promise(() => {}));
+    const { setParams } = router;
+    jest.spyOn(router, 'setParams').mockImplementationOnce((params) => {
+      queryClient.setQueryData(queryKeys.work(serial.workId), serial.getWork());
+      setParams(params);
+    });
+
+    act(() => continueReading(serial.workId));
 
     expect(await screen.findByText('Go there')).toBeOnTheScreen();
   });

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { useReaderPreferences } from '@/hooks/reader/useReaderPreferences';
 import { useIsLocalReadingLoaded } from '@/hooks/reading/useLocalReading';
 import { useWork } from '@/hooks/work/useWork';
+import type { ReaderEntry } from '@/lib/reader/readerEntry';
 
 import { ContinueResolver } from './continueResolver';
 import { Reader } from './reader';
@@ -15,15 +17,21 @@ export function ReaderScreen() {
   const workQuery = useWork(workId);
   const isLocalReadingLoaded = useIsLocalReadingLoaded();
   const { isLoaded: arePreferencesLoaded } = useReaderPreferences();
+  const [continueEntry, setContinueEntry] = useState<ReaderEntry>();
 
   if (!isLocalReadingLoaded || !arePreferencesLoaded) return <ReaderSkeleton />;
   return (
     <ReaderQueryView query={workQuery}>
       {(work) =>
         chapterId ? (
-          <Reader work={work} chapterId={chapterId} workQuery={workQuery} />
+          <Reader
+            work={work}
+            chapterId={chapterId}
+            workQuery={workQuery}
+            continueEntry={continueEntry}
+          />
         ) : (
-          <ContinueResolver work={work} workQuery={workQuery} />
+          <ContinueResolver work={work} workQuery={workQuery} onResolve={setContinueEntry} />
         )
       }
     </ReaderQueryView>

@@ -5,10 +5,12 @@ import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import Animated, {
   Easing,
   interpolate,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import { useBlurHandler } from '@/hooks/ui/useBlurHandler';
@@ -22,6 +24,8 @@ const ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
 const MAX_WIDTH = 560;
 const TOP_MARGIN = 32;
 const BACKDROP_OPACITY = 0.6;
+// The index runs from -1 (closed) to 0 (open), and rounding can leave it just below 0.
+const MIN_OPEN_INDEX = -0.01;
 // A drag has to be clearly vertical, so sliders and stars inside the sheet keep theirs.
 const DRAG_ACTIVE_OFFSET_Y: [number, number] = [-8, 8];
 const DRAG_FAIL_OFFSET_X: [number, number] = [-12, 12];
@@ -92,6 +96,14 @@ function SheetOverlay({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, backdropOpacity], 'clamp'),
   }));
 
+  // BottomSheet does not call onChange when a drag finishes the entry.
+  useAnimatedReaction(
+    () => animatedIndex.get() >= MIN_OPEN_INDEX,
+    (isFullyOpen, wasFullyOpen) => {
+      if (isFullyOpen && !wasFullyOpen) scheduleOnRN(setHasEntered, true);
+    },
+  );
+
   function requestClose() {
     if (isOpen && isDismissible) onClose();
   }
@@ -140,7 +152,6 @@ function SheetOverlay({
         activeOffsetY={DRAG_ACTIVE_OFFSET_Y}
         failOffsetX={DRAG_FAIL_OFFSET_X}
         keyboardBlurBehavior="restore"
-        onChange={() => setHasEntered(true)}
         onClose={requestClose}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

@@ -29,7 +29,9 @@ const REFUSAL_MESSAGES: Record<WriteKind, string | null> = {
 export function invalidatePublicQueries(queryClient: QueryClient, workId: string) {
   const workKeys = [queryKeys.work(workId), queryKeys.publicationRecords(workId)];
   const listKeys = [queryKeys.author(), queryKeys.works(), queryKeys.search()];
-  void invalidateQueryKeys(queryClient, [...workKeys, ...listKeys]);
+  void invalidateQueryKeys(queryClient, workKeys);
+  // A list's first fetch continues, or a backlog of writes would restart it once per write.
+  for (const queryKey of listKeys) void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Resolves once the queries on screen show the write's result. */

@@ -50,8 +50,8 @@ describe('saving', () => {
 
     fireEvent(getBodyInput(), 'blur');
 
-    expect(await screen.findByText(/latest changes aren’t saved/)).toBeOnTheScreen();
-    restoreWrites();
+    const notice = await screen.findByText(/latest changes aren’t saved/).finally(restoreWrites);
+    expect(notice).toBeOnTheScreen();
   });
 
   it('names the limit and keeps the text when the chapter is too long', async () => {

@@ -160,3 +160,19 @@ test('a tablet switches chapters beside the editor without losing typed text', a
 
   await expect(getBodyInput(page)).toHaveValue(`${OPENING} Slowly.`);
 });
+
+test('the text keeps its focus when the chapter list scrolls without a drag', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 600 });
+  await openEditor(app, await createTestChapter({ chapters: Array(12).fill(chapters[0]) }));
+  await getBodyInput(page).focus();
+
+  await page.getByTestId('drag-handle-9').evaluate((handle) => {
+    handle.scrollIntoView();
+    return new Promise((resolve) => addEventListener('scroll', () => setTimeout(resolve), true));
+  });
+
+  await expect(getBodyInput(page)).toBeFocused();
+});

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState } from 'react';
-import { ActivityIndicator, RefreshControl } from 'react-native';
+import { ActivityIndicator, Keyboard, RefreshControl } from 'react-native';
 
 import { useHeaderScroll } from '@/hooks/ui/useHeaderScroll';
 import { useScreenInsets } from '@/hooks/ui/useScreenInsets';
@@ -47,7 +47,7 @@ export function ScreenList<Item>({
     <FlashList
       ref={listRef}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       // The default would keep rows that arrive at the top, such as a new work, out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       onScroll={handleScroll}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useContext, useMemo, useState, type ReactNode, type Ref } from 'react';
-import type { FlatList } from 'react-native';
+import { Keyboard, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
@@ -58,7 +58,7 @@ export function ChapterList({
         panGesture={panGesture}
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_PADDING }}
         renderItem={({ item, index }) => (

@@ -34,31 +34,33 @@ export function storeUnreadableDraft(user: User, { workId, chapter }: ServedWork
   return AsyncStorage.setItem(`account/${user.id}/draft/${workId}/${chapter.id}`, '{');
 }
 
-/** Makes draft writes wait, as on slow storage, until the returned function is called. */
-export function holdDraftWrites() {
+/** Awaits `beforeWrite` before each draft write, until the returned function is called. */
+function interceptDraftWrites(beforeWrite: () => Promise<void>) {
   const setItem = jest.mocked(AsyncStorage.setItem);
   const storeItem = setItem.getMockImplementation()!;
-  const heldWrites: (() => void)[] = [];
   setItem.mockImplementation(async (key, value) => {
-    if (key.includes('/draft/')) await new Promise<void>((resolve) => heldWrites.push(resolve));
+    if (key.includes('/draft/')) await beforeWrite();
     return storeItem(key, value);
   });
+  return () => void setItem.mockImplementation(storeItem);
+}
+
+/** Makes draft writes wait, as on slow storage, until the returned function is called. */
+export function holdDraftWrites() {
+  const heldWrites: (() => void)[] = [];
+  const restoreWrites = interceptDraftWrites(
+    () => new Promise((resolve) => heldWrites.push(resolve)),
+  );
 
   return function releaseWrites() {
-    setItem.mockImplementation(storeItem);
+    restoreWrites();
     for (const release of heldWrites) release();
   };
 }
 
 /** Makes draft writes fail, as on a full disk, until the returned function is called. */
 export function failDraftWrites() {
-  const setItem = jest.mocked(AsyncStorage.setItem);
-  const storeItem = setItem.getMockImplementation()!;
-  setItem.mockImplementation(async (key, value) => {
-    if (key.includes('/draft/')) throw new Error('disk full');
-    return storeItem(key, value);
-  });
-  return () => void setItem.mockImplementation(storeItem);
+  return interceptDraftWrites(() => Promise.reject(new Error('disk full')));
 }
 
 export async function openEditor({ api, editorPath }: ServedWork) {
